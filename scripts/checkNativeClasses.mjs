@@ -17,7 +17,11 @@ function listSourceFiles() {
 function compileNativeRules(platform) {
   const css = execFileSync(
     process.execPath,
-    ['node_modules/tailwindcss/lib/cli.js', '--input', 'global.css'],
+    [
+      'node_modules/tailwindcss/lib/cli.js',
+      '--input=global.css',
+      '--no-autoprefixer',
+    ],
     { env: { ...process.env, NATIVEWIND_OS: platform }, stdio: 'pipe' },
   );
   const { rules = {} } = cssInterop.cssToReactNativeRuntime(css, {
