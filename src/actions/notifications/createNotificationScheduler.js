@@ -1,0 +1,6 @@
+export function createNotificationScheduler({ services }) {
+  return {
+    requestPermission: () => services.notifier.requestPermission(),
+    cancelAllNotifications: () => services.notifier.cancelAll(),
+  };
+}

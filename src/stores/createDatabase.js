@@ -1,0 +1,118 @@
+import {
+  ACTIVE_GENERATION_KEY,
+  SCHEMA_VERSION,
+  SCHEMA_VERSION_KEY,
+} from '../constants/storageKeys';
+import { StorageWriteError } from './StorageWriteError';
+
+const GENERATION_PATTERN = /^g(\d+)\//;
+
+function getKeyPrefix(generation) {
+  return `g${generation}/`;
+}
+
+function readActiveGeneration(storage) {
+  const pointer = storage.get(ACTIVE_GENERATION_KEY);
+  if (/^\d+$/.test(pointer)) {
+    return Number(pointer);
+  }
+  // Without a readable pointer, any higher generation may be an interrupted restore.
+  const generations = storage
+    .getAllKeys()
+    .flatMap(key => GENERATION_PATTERN.exec(key)?.[1] ?? []);
+  return generations.length > 0 ? Math.min(...new Set(generations)) : 1;
+}
+
+/**
+ * Scopes `storage` to the active generation: a key prefix that one pointer key selects.
+ * Data with a newer schema version reads as empty and cannot be written.
+ */
+export function createDatabase(storage) {
+  const storedVersion = Number(storage.get(SCHEMA_VERSION_KEY));
+  const hasNewerSchema = storedVersion > SCHEMA_VERSION;
+  let generation = readActiveGeneration(storage);
+  let hasMetadata = storedVersion === SCHEMA_VERSION;
+
+  function prepareWrite() {
+    if (hasNewerSchema) {
+      throw new Error(
+        `Stored schemaVersion ${storedVersion} exceeds supported version ${SCHEMA_VERSION}`,
+      );
+    }
+    if (!hasMetadata) {
+      storage.set(ACTIVE_GENERATION_KEY, String(generation));
+      storage.set(SCHEMA_VERSION_KEY, String(SCHEMA_VERSION));
+      hasMetadata = true;
+    }
+  }
+
+  function readText(key) {
+    return hasNewerSchema
+      ? undefined
+      : storage.get(getKeyPrefix(generation) + key);
+  }
+
+  /** Stores `text` under `key`, or removes the key when `text` is null. */
+  function writeText(key, text) {
+    try {
+      prepareWrite();
+      if (text === null) {
+        storage.remove(getKeyPrefix(generation) + key);
+      } else {
+        storage.set(getKeyPrefix(generation) + key, text);
+      }
+    } catch (error) {
+      throw new StorageWriteError(key, error);
+    }
+  }
+
+  /** Returns the sorted suffixes of the keys that start with `prefix`. */
+  function listKeys(prefix) {
+    const fullPrefix = getKeyPrefix(generation) + prefix;
+    return (hasNewerSchema ? [] : storage.getAllKeys())
+      .filter(key => key.startsWith(fullPrefix))
+      .map(key => key.slice(fullPrefix.length))
+      .sort();
+  }
+
+  function removeInactiveGenerations() {
+    const activePrefix = getKeyPrefix(generation);
+    storage
+      .getAllKeys()
+      .filter(
+        key => !key.startsWith(activePrefix) && GENERATION_PATTERN.test(key),
+      )
+      .forEach(key => storage.remove(key));
+  }
+
+  /** Starts an empty generation. Its writes are invisible until `activate` returns. */
+  function createNextGeneration() {
+    prepareWrite();
+    removeInactiveGenerations();
+    const nextGeneration = generation + 1;
+    return {
+      writeText: (key, text) =>
+        storage.set(getKeyPrefix(nextGeneration) + key, text),
+      activate() {
+        storage.set(ACTIVE_GENERATION_KEY, String(nextGeneration));
+        generation = nextGeneration;
+      },
+    };
+  }
+
+  function clearAll() {
+    storage.clearAll();
+    generation = 1;
+    hasMetadata = false;
+  }
+
+  return {
+    hasNewerSchema,
+    readText,
+    writeText,
+    listKeys,
+    createNextGeneration,
+    removeInactiveGenerations,
+    clearAll,
+  };
+}
