@@ -1,0 +1,51 @@
+import { sortBy } from '../utils/arrays';
+
+const UNDATED_SORT_KEY = '9999-12-31';
+const ENERGY_RANKS = { low: 1, medium: 2, high: 3 };
+const MAX_SUGGESTION_COUNT = 5;
+
+/** Sorts by due date, undated last, then by creation time. */
+export function sortTasks(tasks) {
+  return sortBy(
+    tasks,
+    task => task.dueDate ?? UNDATED_SORT_KEY,
+    task => task.createdAt,
+  );
+}
+
+/** Returns 'earlier', 'today', 'upcoming' or 'undated'. */
+export function getDueGroup({ dueDate }, today) {
+  if (dueDate === null) {
+    return 'undated';
+  }
+  if (dueDate === today) {
+    return 'today';
+  }
+  return dueDate < today ? 'earlier' : 'upcoming';
+}
+
+function fitsEnergy(task, energy) {
+  return (
+    energy === null ||
+    task.energy === null ||
+    ENERGY_RANKS[task.energy] <= ENERGY_RANKS[energy]
+  );
+}
+
+/**
+ * Returns the first `openTasks` that fit `energy` (all fit when it is null), and
+ * `excludedDueCount`: the tasks due by `today` that need more energy.
+ */
+export function suggestTasks(openTasks, energy, today) {
+  const fittingTasks = openTasks.filter(task => fitsEnergy(task, energy));
+  const excludedDueTasks = openTasks.filter(
+    task =>
+      task.dueDate !== null &&
+      task.dueDate <= today &&
+      !fitsEnergy(task, energy),
+  );
+  return {
+    tasks: sortTasks(fittingTasks).slice(0, MAX_SUGGESTION_COUNT),
+    excludedDueCount: excludedDueTasks.length,
+  };
+}
