@@ -1,0 +1,80 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { View } from 'react-native';
+import AppText from './AppText';
+import Caption from './Caption';
+import Control from './Control';
+import Icon from './Icon';
+
+const BODY_CLASS =
+  'min-h-14 shrink grow basis-36 flex-row items-center gap-3 py-2.5';
+
+/**
+ * A row of a card. `leading` and `trailing` are decorations inside the pressable
+ * body. `leadingControl` and `trailingControl` are separate controls beside it.
+ * `trailingLabel` describes `trailing` to screen readers.
+ */
+const ListRow = ({
+  title,
+  subtitle,
+  value,
+  isMuted,
+  titleLineCount = 3,
+  leading,
+  trailing,
+  trailingLabel,
+  leadingControl,
+  trailingControl,
+  onPress,
+  hasChevron = Boolean(onPress) && !trailing && !trailingControl,
+  ...controlProps
+}) => {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className={`max-w-full ${subtitle ? 'grow basis-28' : ''}`}>
+          <AppText
+            variant="bodyMedium"
+            color={isMuted ? 'foregroundMuted' : 'foreground'}
+            numberOfLines={titleLineCount}
+          >
+            {title}
+          </AppText>
+          {subtitle ? <Caption numberOfLines={4}>{subtitle}</Caption> : null}
+        </View>
+        {value ? (
+          <AppText color="foregroundMuted" className="shrink">
+            {value}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+      {hasChevron && (
+        <Icon icon={faChevronRight} color="controlOutline" size={13} />
+      )}
+    </>
+  );
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3 px-4">
+      {leadingControl}
+      {onPress ? (
+        <Control
+          label={[title, subtitle, value, trailingLabel]
+            .filter(Boolean)
+            .join(', ')}
+          onPress={onPress}
+          className={BODY_CLASS}
+          {...controlProps}
+        >
+          {content}
+        </Control>
+      ) : (
+        <View className={BODY_CLASS}>{content}</View>
+      )}
+      {trailingControl}
+    </View>
+  );
+};
+
+export default ListRow;

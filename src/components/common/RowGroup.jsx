@@ -1,0 +1,17 @@
+import { Children, Fragment } from 'react';
+import Card from './Card';
+import Divider from './Divider';
+
+/** A card with a divider between its direct children. */
+const RowGroup = ({ tone, children }) => (
+  <Card tone={tone}>
+    {Children.toArray(children).map((child, index) => (
+      <Fragment key={child.key}>
+        {index > 0 && <Divider />}
+        {child}
+      </Fragment>
+    ))}
+  </Card>
+);
+
+export default RowGroup;
