@@ -1,0 +1,3 @@
+const FocusScreen = () => null;
+
+export default FocusScreen;

@@ -1,0 +1,3 @@
+const ActiveTimerRow = () => null;
+
+export default ActiveTimerRow;

@@ -1,0 +1,5 @@
+import DetailLayout from '../../components/layout/DetailLayout';
+
+const JournalEditorScreen = () => <DetailLayout title="JournalEditor" />;
+
+export default JournalEditorScreen;

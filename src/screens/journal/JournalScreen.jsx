@@ -1,0 +1,5 @@
+import DetailLayout from '../../components/layout/DetailLayout';
+
+const JournalScreen = () => <DetailLayout title="Journal" />;
+
+export default JournalScreen;

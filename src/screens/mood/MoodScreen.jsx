@@ -1,0 +1,5 @@
+import DetailLayout from '../../components/layout/DetailLayout';
+
+const MoodScreen = () => <DetailLayout title="Mood" />;
+
+export default MoodScreen;

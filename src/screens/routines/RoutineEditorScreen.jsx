@@ -1,0 +1,5 @@
+import DetailLayout from '../../components/layout/DetailLayout';
+
+const RoutineEditorScreen = () => <DetailLayout title="RoutineEditor" />;
+
+export default RoutineEditorScreen;

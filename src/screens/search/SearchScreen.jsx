@@ -1,0 +1,5 @@
+import DetailLayout from '../../components/layout/DetailLayout';
+
+const SearchScreen = () => <DetailLayout title="Search" />;
+
+export default SearchScreen;

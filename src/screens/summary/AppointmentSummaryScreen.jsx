@@ -1,0 +1,7 @@
+import DetailLayout from '../../components/layout/DetailLayout';
+
+const AppointmentSummaryScreen = () => (
+  <DetailLayout title="AppointmentSummary" />
+);
+
+export default AppointmentSummaryScreen;

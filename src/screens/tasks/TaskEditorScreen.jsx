@@ -1,0 +1,103 @@
+import { deleteTask, saveTask } from '../../actions/taskActions';
+import DeleteButton from '../../components/common/DeleteButton';
+import ChoiceField from '../../components/fields/ChoiceField';
+import EditorLayout from '../../components/layout/EditorLayout';
+import { ENERGY_OPTIONS } from '../../constants/energyOptions';
+import { taskSchema } from '../../domain/schemas/taskSchema';
+import { changeDueDate, changeRecurrence } from '../../domain/taskEditing';
+import { useAction } from '../../hooks/useAction';
+import { useToday } from '../../hooks/useClock';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useStartFocus } from '../../hooks/useStartFocus';
+import { getTimestamp } from '../../utils/dateKeys';
+import { createId } from '../../utils/ids';
+import DueDateField from './components/DueDateField';
+import RecurrenceField from './components/RecurrenceField';
+import SubtasksField from './components/SubtasksField';
+import TaskReminderField from './components/TaskReminderField';
+import TaskTextFields from './components/TaskTextFields';
+
+function createTaskValues() {
+  return {
+    id: createId(),
+    title: '',
+    notes: '',
+    energy: null,
+    dueDate: null,
+    reminderAt: null,
+    createdAt: getTimestamp(),
+    subtasks: [],
+    recurrence: null,
+  };
+}
+
+const TaskEditorScreen = ({ route }) => {
+  const taskId = route.params?.taskId;
+  const today = useToday();
+  const startFocus = useStartFocus();
+  const removeTask = useAction(deleteTask, 'Task deleted');
+  const form = useEditorForm({
+    schema: taskSchema,
+    getInitialValues: ({ tasks }) =>
+      (taskId && tasks.findById(taskId)) || createTaskValues(),
+    action: saveTask,
+    successMessage: 'Task saved',
+  });
+  const { values, initialValues, updateValues, getFieldProps } = form;
+  const isExisting = values.id === taskId;
+
+  const handleFocus = () => {
+    if (!form.hasUnsavedChanges || form.submitForm()) {
+      form.closeForm();
+      startFocus({ taskId });
+    }
+  };
+
+  const handleDelete = () => {
+    if (removeTask(initialValues)) {
+      form.closeForm();
+    }
+  };
+
+  return (
+    <EditorLayout
+      form={form}
+      title={isExisting ? 'Edit task' : 'New task'}
+      headerAction={
+        values.status === 'open' && { label: 'Focus', onPress: handleFocus }
+      }
+    >
+      <TaskTextFields
+        titleField={getFieldProps('title')}
+        notesField={getFieldProps('notes')}
+        autoFocus={!isExisting}
+      />
+      <ChoiceField
+        label="Energy it takes"
+        options={ENERGY_OPTIONS}
+        isClearable
+        {...getFieldProps('energy')}
+      />
+      <DueDateField
+        {...getFieldProps('dueDate')}
+        onChange={dueDate => updateValues(changeDueDate(values, dueDate))}
+      />
+      <SubtasksField {...getFieldProps('subtasks')} />
+      <TaskReminderField
+        dueDate={values.dueDate}
+        {...getFieldProps('reminderAt')}
+      />
+      <RecurrenceField
+        {...getFieldProps('recurrence')}
+        onTypeChange={type =>
+          updateValues(changeRecurrence(values, type, today))
+        }
+      />
+      {isExisting && (
+        <DeleteButton label="Delete task" onPress={handleDelete} />
+      )}
+    </EditorLayout>
+  );
+};
+
+export default TaskEditorScreen;

@@ -1,0 +1,3 @@
+const BackupHint = () => null;
+
+export default BackupHint;

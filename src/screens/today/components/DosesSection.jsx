@@ -1,0 +1,3 @@
+const DosesSection = () => null;
+
+export default DosesSection;

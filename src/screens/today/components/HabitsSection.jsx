@@ -1,0 +1,3 @@
+const HabitsSection = () => null;
+
+export default HabitsSection;

@@ -1,0 +1,3 @@
+const MoodSection = () => null;
+
+export default MoodSection;

@@ -1,0 +1,3 @@
+const QuarantineNotice = () => null;
+
+export default QuarantineNotice;

@@ -1,0 +1,3 @@
+const RoutinesSection = () => null;
+
+export default RoutinesSection;

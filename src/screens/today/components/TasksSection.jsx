@@ -1,0 +1,57 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import Caption from '../../../components/common/Caption';
+import Control from '../../../components/common/Control';
+import Icon from '../../../components/common/Icon';
+import RowGroup from '../../../components/common/RowGroup';
+import Section from '../../../components/common/Section';
+import { TABS } from '../../../constants/routes';
+import { useOpenTab } from '../../../hooks/useOpenTab';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectCurrentEnergy } from '../../../selectors/settingsSelectors';
+import { selectTaskSuggestions } from '../../../selectors/taskSelectors';
+import NoSuggestionsCard from './NoSuggestionsCard';
+import SuggestedTaskRow from './SuggestedTaskRow';
+
+const TasksSection = () => {
+  const openTab = useOpenTab();
+  const energy = useSelector(selectCurrentEnergy);
+  const { tasks, excludedDueCount } = useSelector(selectTaskSuggestions);
+  const excludedText =
+    excludedDueCount === 1
+      ? '1 due task takes more energy'
+      : `${excludedDueCount} due tasks take more energy`;
+
+  const handleOpenTasks = () => openTab(TABS.tasks);
+
+  if (tasks.length === 0 && excludedDueCount === 0) {
+    return <NoSuggestionsCard onOpenTasks={handleOpenTasks} />;
+  }
+  return (
+    <Section
+      title={energy ? 'Fits your energy' : 'Up next'}
+      action={{
+        label: 'See all',
+        accessibleName: 'See all tasks',
+        onPress: handleOpenTasks,
+      }}
+    >
+      <RowGroup>
+        {tasks.map(task => (
+          <SuggestedTaskRow key={task.id} task={task} />
+        ))}
+        {excludedDueCount > 0 && (
+          <Control
+            label={excludedText}
+            onPress={handleOpenTasks}
+            className="min-h-12 flex-row items-center gap-3 px-4 py-2"
+          >
+            <Caption className="flex-1">{excludedText}</Caption>
+            <Icon icon={faChevronRight} color="controlOutline" size={13} />
+          </Control>
+        )}
+      </RowGroup>
+    </Section>
+  );
+};
+
+export default TasksSection;

@@ -1,0 +1,3 @@
+const WelcomeBackCard = () => null;
+
+export default WelcomeBackCard;

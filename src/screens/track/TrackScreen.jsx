@@ -1,0 +1,3 @@
+const TrackScreen = () => null;
+
+export default TrackScreen;
