@@ -1,0 +1,3 @@
+const NotificationBanners = () => null;
+
+export default NotificationBanners;

@@ -1,0 +1,1 @@
+export { createFakeAuthenticator as createPreviewAuthenticator } from '../../test/fakes/createFakeAuthenticator';

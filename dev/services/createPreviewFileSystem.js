@@ -1,0 +1,1 @@
+export { createFakeFileSystem as createPreviewFileSystem } from '../../test/fakes/createFakeFileSystem';

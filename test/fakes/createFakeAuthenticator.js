@@ -1,0 +1,6 @@
+export function createFakeAuthenticator({ availability = 'available' } = {}) {
+  return {
+    getAvailability: async () => availability,
+    authenticate: async () => 'success',
+  };
+}
