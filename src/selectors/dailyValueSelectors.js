@@ -1,0 +1,39 @@
+// Each selector takes ascending `dates` and returns one value per date,
+// null where the date has no record.
+import { getSleepMinutes } from '../domain/sleepTimes';
+import { groupBy } from '../utils/arrays';
+import { calculateMean, calculateSum } from '../utils/statistics';
+import { readDateRange } from './collectionSelectors';
+
+const ENDED_SESSION_STATES = ['completed', 'stopped'];
+
+/** Returns one list of records for each of the ascending `dates`. */
+export function readDailyRecords(collection, dates) {
+  const recordsByDate = groupBy(
+    readDateRange(collection, dates[0], dates[dates.length - 1]),
+    record => record.date,
+  );
+  return dates.map(date => recordsByDate.get(date) ?? []);
+}
+
+export function selectDailyMood({ moodEntries }, dates) {
+  return readDailyRecords(moodEntries, dates).map(entries =>
+    calculateMean(entries.map(entry => entry.score)),
+  );
+}
+
+/** A restored backup may hold several logs for one date. Their durations add up. */
+export function selectDailySleepMinutes({ sleepLogs }, dates) {
+  return readDailyRecords(sleepLogs, dates).map(logs =>
+    logs.length === 0 ? null : calculateSum(logs.map(getSleepMinutes)),
+  );
+}
+
+export function selectDailyFocusMinutes({ focusSessions }, dates) {
+  return readDailyRecords(focusSessions, dates).map(sessions => {
+    const minutes = sessions
+      .filter(session => ENDED_SESSION_STATES.includes(session.state))
+      .map(session => session.actualMin);
+    return minutes.length === 0 ? null : calculateSum(minutes);
+  });
+}
