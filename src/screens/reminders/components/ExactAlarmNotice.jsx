@@ -1,0 +1,37 @@
+import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
+import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
+import IconDisc from '../../../components/common/IconDisc';
+import ListRow from '../../../components/common/ListRow';
+import { useRuntime } from '../../../context/RuntimeContext';
+import { useSelector } from '../../../hooks/useSelector';
+import { selectExactAlarmPermission } from '../../../selectors/notificationStatusSelectors';
+
+/** Renders only while Android's exact-alarm permission is missing. */
+const ExactAlarmNotice = () => {
+  const { notificationScheduler } = useRuntime();
+  if (useSelector(selectExactAlarmPermission) !== 'denied') {
+    return null;
+  }
+  return (
+    <Card tone="amber">
+      <ListRow
+        title="Exact timing is off"
+        subtitle="Timers and reminders may arrive late."
+        leading={
+          <IconDisc icon={faStopwatch} tone="amber" size="small" isOnTint />
+        }
+        trailingControl={
+          <Button
+            variant="text"
+            label="Allow"
+            accessibleName="Allow exact timing"
+            onPress={() => notificationScheduler.openExactAlarmSettings()}
+          />
+        }
+      />
+    </Card>
+  );
+};
+
+export default ExactAlarmNotice;
