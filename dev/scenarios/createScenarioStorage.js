@@ -1,7 +1,10 @@
 import { SETTINGS_KEY } from '../../src/constants/storageKeys';
 import { COLLECTION_DEFINITIONS } from '../../src/stores/collectionDefinitions';
 import { createDatabase } from '../../src/stores/createDatabase';
-import { groupBy } from '../../src/utils/arrays';
+import {
+  splitIntoPartitions,
+  writePartition,
+} from '../../src/stores/partitionWriter';
 import { createFakeStorage } from '../../test/fakes/createFakeStorage';
 import { createLongTextData } from './createLongTextData';
 import { createSampleData } from './createSampleData';
@@ -11,6 +14,15 @@ const SCENARIO_FACTORIES = {
   sample: createSampleData,
   longText: createLongTextData,
 };
+
+function parseCollections(collections) {
+  return Object.fromEntries(
+    Object.entries(collections).map(([name, values]) => [
+      name,
+      COLLECTION_DEFINITIONS[name].schema.array().parse(values),
+    ]),
+  );
+}
 
 /** Returns an in-memory storage that holds the scenario `name`, as after onboarding. */
 export function createScenarioStorage(name) {
@@ -26,12 +38,9 @@ export function createScenarioStorage(name) {
     SETTINGS_KEY,
     JSON.stringify({ ...settings, onboarded: true }),
   );
-  for (const [collectionName, values] of Object.entries(collections)) {
-    const { schema, getPartitionKey } = COLLECTION_DEFINITIONS[collectionName];
-    const records = values.map(value => schema.parse(value));
-    groupBy(records, getPartitionKey).forEach((partition, key) =>
-      database.writeText(`${collectionName}/${key}`, JSON.stringify(partition)),
-    );
-  }
+  splitIntoPartitions(
+    parseCollections(collections),
+    COLLECTION_DEFINITIONS,
+  ).forEach(partition => writePartition(database, partition));
   return storage;
 }

@@ -32,6 +32,7 @@ export function createDatabase(storage) {
   const hasNewerSchema = storedVersion > SCHEMA_VERSION;
   let generation = readActiveGeneration(storage);
   let hasMetadata = storedVersion === SCHEMA_VERSION;
+  let cleanupCount = 0;
 
   function prepareWrite() {
     if (hasNewerSchema) {
@@ -76,6 +77,7 @@ export function createDatabase(storage) {
   }
 
   function removeInactiveGenerations() {
+    cleanupCount += 1;
     const activePrefix = getKeyPrefix(generation);
     storage
       .getAllKeys()
@@ -85,25 +87,41 @@ export function createDatabase(storage) {
       .forEach(key => storage.remove(key));
   }
 
-  /** Starts an empty generation. Its writes are invisible until `activate` returns. */
+  /**
+   * Starts an empty generation. Its writes are invisible until `activate` returns.
+   * A later cleanup removes its keys, after which both of its methods throw.
+   */
   function createNextGeneration() {
     prepareWrite();
     removeInactiveGenerations();
     const nextGeneration = generation + 1;
+    const initialCleanupCount = cleanupCount;
+
+    function setValue(key, text) {
+      if (cleanupCount !== initialCleanupCount) {
+        throw new Error(
+          `Generation ${nextGeneration} was removed before activation`,
+        );
+      }
+      storage.set(key, text);
+    }
+
     return {
       writeText: (key, text) =>
-        storage.set(getKeyPrefix(nextGeneration) + key, text),
+        setValue(getKeyPrefix(nextGeneration) + key, text),
       activate() {
-        storage.set(ACTIVE_GENERATION_KEY, String(nextGeneration));
+        setValue(ACTIVE_GENERATION_KEY, String(nextGeneration));
         generation = nextGeneration;
       },
     };
   }
 
   function clearAll() {
+    cleanupCount += 1;
+    // Reset first: `storage.clearAll` can throw after it has removed every key.
+    hasMetadata = false;
     storage.clearAll();
     generation = 1;
-    hasMetadata = false;
   }
 
   return {

@@ -7,19 +7,23 @@ export function createQuarantineKey(sourceKey) {
   return `${QUARANTINE_PREFIX}${createId()}/${sourceKey}`;
 }
 
+function getValueId({ key, text }) {
+  return `${key}\n${text}`;
+}
+
 /** Keeps unreadable stored text. State: `{ values: [{ key, text }] }`. */
 export function createQuarantineStore(readTracker, database) {
-  let unsavedValues = [];
-
   function loadValues() {
-    const savedValues = database.listKeys(QUARANTINE_PREFIX).map(suffix => ({
+    return database.listKeys(QUARANTINE_PREFIX).map(suffix => ({
       key: suffix.slice(suffix.indexOf('/') + 1),
       text: database.readText(QUARANTINE_PREFIX + suffix),
     }));
-    return [...savedValues, ...unsavedValues];
   }
 
-  const store = createMemoryStore(readTracker, { values: loadValues() });
+  let values = loadValues();
+  let valueIds = new Set(values.map(getValueId));
+  let unsavedValues = [];
+  const store = createMemoryStore(readTracker, { values: [...values] });
 
   /** Copies the values found since the last call. It runs before every other write. */
   function savePendingValues() {
@@ -30,13 +34,23 @@ export function createQuarantineStore(readTracker, database) {
     }
   }
 
-  function addValue(key, text) {
-    if (loadValues().some(value => value.key === key && value.text === text)) {
+  function publishValues() {
+    store.setState({ values: [...values] });
+  }
+
+  function addValue(value) {
+    if (valueIds.has(getValueId(value))) {
       return;
     }
-    unsavedValues.push({ key, text });
+    valueIds.add(getValueId(value));
+    values.push(value);
+    unsavedValues.push(value);
     // Reads happen during render, where subscribers must not be notified.
-    Promise.resolve().then(() => store.setState({ values: loadValues() }));
+    Promise.resolve().then(() => {
+      if (store.getState().values.length !== values.length) {
+        publishValues();
+      }
+    });
   }
 
   /**
@@ -51,15 +65,25 @@ export function createQuarantineStore(readTracker, database) {
     try {
       return parseValue(JSON.parse(text));
     } catch {
-      addValue(key, text);
+      addValue({ key, text });
       return null;
     }
   }
 
   function reloadState() {
+    values = loadValues();
+    valueIds = new Set(values.map(getValueId));
     unsavedValues = [];
-    store.setState({ values: loadValues() });
+    publishValues();
   }
 
-  return { ...store, readJson, savePendingValues, reloadState };
+  return {
+    ...store,
+    readJson,
+    addValue,
+    /** Unlike the state, this includes values found in the current task. */
+    listValues: () => values,
+    savePendingValues,
+    reloadState,
+  };
 }

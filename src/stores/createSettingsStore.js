@@ -35,6 +35,7 @@ export function createSettingsStore({
   return {
     subscribe: store.subscribe,
     getState: store.getState,
+    getInitialState: store.getInitialState,
     getValue: store.getValue,
     saveValues: patch => transactionManager.submitChange(SETTINGS_KEY, patch),
     reloadState: () => store.setState(loadState()),
