@@ -5,9 +5,18 @@ export function selectQuietHours({ settings }) {
   };
 }
 
-/** Returns 'granted', 'denied' or 'undetermined', or null until the device was read. */
+/**
+ * Returns 'granted', 'denied' or 'undetermined', or null until the device was read.
+ * Blocking Android's reminder channel counts as 'denied'.
+ */
 export function selectNotificationPermission({ notificationStatus }) {
-  return notificationStatus.getValue('permission');
+  return notificationStatus.getValue('isReminderChannelBlocked')
+    ? 'denied'
+    : notificationStatus.getValue('permission');
+}
+
+export function selectIsTimerChannelBlocked({ notificationStatus }) {
+  return notificationStatus.getValue('isTimerChannelBlocked');
 }
 
 /** Returns 'granted' or 'denied' on Android, and null on iOS. */

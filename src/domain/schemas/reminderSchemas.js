@@ -1,9 +1,17 @@
 import { z } from 'zod/v3';
-import { idSchema, timestampSchema } from './fieldSchemas';
+import { NOTIFICATION_ACTIONS } from '../../constants/notifications';
+import {
+  dateSchema,
+  defaultToNull,
+  idSchema,
+  timestampSchema,
+} from './fieldSchemas';
+
+// In both schemas, `id` is the result of `getReminderId`.
 
 export const scheduledReminderSchema = z.object({
   id: z.string(),
-  sourceType: z.string(),
+  sourceType: z.enum(Object.keys(NOTIFICATION_ACTIONS)),
   sourceId: idSchema,
   osNotificationId: z.string(),
   fireAt: timestampSchema,
@@ -12,4 +20,6 @@ export const scheduledReminderSchema = z.object({
 export const snoozeSchema = z.object({
   id: z.string(),
   snoozedUntil: timestampSchema,
+  // The date of a recurring reminder, which the plan must read back to.
+  date: defaultToNull(dateSchema),
 });

@@ -26,7 +26,7 @@ const ExactAlarmNotice = () => {
             variant="text"
             label="Allow"
             accessibleName="Allow exact timing"
-            onPress={() => notificationScheduler.openExactAlarmSettings()}
+            onPress={notificationScheduler.openExactAlarmSettings}
           />
         }
       />

@@ -1,0 +1,52 @@
+import { SAVE_ERROR_MESSAGE } from '../../constants/messages';
+import { UNSAVED_ANSWER_TEXT } from '../../domain/notifications/notificationText';
+import { selectNotificationRoute } from '../../selectors/notificationRouteSelectors';
+import { createPressLog } from '../../stores/createPressLog';
+import { answerNotification, planMessage } from './reminderActions';
+
+/**
+ * Returns `handlePress({ notification, actionId })`, where a null `actionId` is a plain tap.
+ * Each notification is handled once, and not before the app is unlocked.
+ */
+export function createPressHandler(runtime) {
+  const { stores } = runtime;
+  const pressLog = createPressLog(runtime.database);
+  const deferredEvents = [];
+
+  function saveAnswer(notification, actionId) {
+    try {
+      answerNotification(runtime, notification, actionId);
+    } catch {
+      // The app may not be on screen, so a toast alone could go unseen.
+      stores.toast.showToast(SAVE_ERROR_MESSAGE);
+      planMessage(runtime, UNSAVED_ANSWER_TEXT);
+    }
+  }
+
+  function handlePress(event) {
+    const { notification, actionId } = event;
+    if (stores.lock.getState().isLocked) {
+      deferredEvents.push(event);
+      return;
+    }
+    if (pressLog.hasId(notification.id)) {
+      return;
+    }
+    if (actionId) {
+      saveAnswer(notification, actionId);
+    } else {
+      stores.notificationStatus.setState({
+        pendingRoute: selectNotificationRoute(stores, notification),
+      });
+    }
+    pressLog.addId(notification.id);
+  }
+
+  stores.lock.subscribe(({ isLocked }) => {
+    if (!isLocked) {
+      deferredEvents.splice(0).forEach(handlePress);
+    }
+  });
+
+  return handlePress;
+}

@@ -1,0 +1,45 @@
+import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
+import { faPills } from '@fortawesome/free-solid-svg-icons/faPills';
+import { faPrescriptionBottle } from '@fortawesome/free-solid-svg-icons/faPrescriptionBottle';
+import { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
+import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
+import IconDisc from '../../../components/common/IconDisc';
+import ListRow from '../../../components/common/ListRow';
+import { joinReminderNames } from '../../../domain/notifications/notificationText';
+import { useCalendarDate } from '../../../hooks/useClock';
+import { useLocale } from '../../../hooks/useLocale';
+import {
+  formatInstantTime,
+  formatRelativeDate,
+} from '../../../utils/dateFormat';
+import { getCalendarDate } from '../../../utils/dateKeys';
+import { joinDetails } from '../../../utils/textFormat';
+
+const SOURCE_ICONS = {
+  task: { icon: faListCheck, tone: 'indigo' },
+  habit: { icon: faSeedling, tone: 'accent' },
+  routine: { icon: faSun, tone: 'amber' },
+  med: { icon: faPills, tone: 'teal' },
+  refill: { icon: faPrescriptionBottle, tone: 'teal' },
+};
+
+const UpcomingReminderRow = ({ delivery }) => {
+  const calendarDate = useCalendarDate();
+  const locale = useLocale();
+  const { fireMs, reminders } = delivery;
+  const { sourceType } = reminders[0];
+  return (
+    <ListRow
+      title={joinReminderNames(reminders)}
+      titleLineCount={2}
+      subtitle={joinDetails(
+        sourceType === 'refill' && 'Refill',
+        formatRelativeDate(getCalendarDate(fireMs), calendarDate),
+        formatInstantTime(fireMs, locale),
+      )}
+      leading={<IconDisc {...SOURCE_ICONS[sourceType]} size="small" />}
+    />
+  );
+};
+
+export default UpcomingReminderRow;
