@@ -10,6 +10,7 @@ function mapEntries(object, mapEntry) {
 module.exports = {
   content: ['./App.jsx', './src/**/*.{js,jsx}'],
   presets: [require('nativewind/preset')],
+  darkMode: 'class',
   theme: {
     colors: {
       transparent: 'transparent',

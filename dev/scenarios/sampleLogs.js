@@ -59,6 +59,7 @@ export function createMedicationRecords({ dates, now, createdAt, random }) {
     dosage: '10 mg',
     times,
     createdAt,
+    inventory: { count: 60, countedAt: createTimestamp(dates[21], '07:00') },
     scheduleHistory: [{ lastDate: lastLowDosageDate, dosage: '5 mg', times }],
   };
   const asNeeded = {

@@ -1,3 +1,4 @@
+import { createFakeDeviceLocale } from '../../test/fakes/createFakeDeviceLocale';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { createPreviewAuthenticator } from './createPreviewAuthenticator';
 import { createPreviewFileSystem } from './createPreviewFileSystem';
@@ -12,6 +13,9 @@ export function createPreviewServices(options) {
     notifier: createPreviewNotifier(options),
     authenticator: createPreviewAuthenticator(options),
     fileSystem: createPreviewFileSystem(),
+    deviceLocale: createFakeDeviceLocale({
+      fontScale: Number(options.fontScale ?? 1),
+    }),
     TimePicker: PreviewTimePicker,
   });
 }

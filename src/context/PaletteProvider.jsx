@@ -1,5 +1,5 @@
-import { vars } from 'nativewind';
-import { useMemo } from 'react';
+import { colorScheme as nativeColorScheme, vars } from 'nativewind';
+import { useEffect, useMemo } from 'react';
 import { StatusBar, useColorScheme, View } from 'react-native';
 import { getTokenName, PALETTES, SHADOWS } from '../constants/tokens';
 import { useSetting } from '../hooks/useSetting';
@@ -24,6 +24,11 @@ const PaletteProvider = ({ children }) => {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = preference === 'system' ? systemScheme : preference;
   const palette = useMemo(() => createPalette(colorScheme), [colorScheme]);
+
+  // Native dialogs and pickers follow the preference too.
+  useEffect(() => {
+    nativeColorScheme.set(preference);
+  }, [preference]);
 
   return (
     <PaletteContext.Provider value={palette}>

@@ -1,4 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import {
+  NavigationContainerRefContext,
+  useNavigation,
+} from '@react-navigation/native';
 import { useCallback, useContext } from 'react';
 import { Keyboard } from 'react-native';
 import { ROUTES } from '../constants/routes';
@@ -11,12 +14,14 @@ import { createId } from '../utils/ids';
  */
 export function useSheet() {
   const navigation = useNavigation();
+  const rootNavigation = useContext(NavigationContainerRefContext);
   const sheetRegistry = useContext(SheetRegistryContext);
 
   return useCallback(
     (Component, props) => {
-      // After the first tap of a double tap, the sheet has the focus.
-      if (!navigation.isFocused()) {
+      // A double tap must not open the sheet twice.
+      const currentRoute = rootNavigation.getCurrentRoute();
+      if (currentRoute.name === ROUTES.sheet && !navigation.isFocused()) {
         return;
       }
       const sheetId = createId();
@@ -24,6 +29,6 @@ export function useSheet() {
       Keyboard.dismiss();
       navigation.push(ROUTES.sheet, { sheetId });
     },
-    [navigation, sheetRegistry],
+    [navigation, rootNavigation, sheetRegistry],
   );
 }

@@ -1,5 +1,9 @@
-import { formatRelativeDate, formatTimeAgo } from '../utils/dateFormat';
-import { selectLogicalDate } from './settingsSelectors';
+import {
+  formatInstantTime,
+  formatRelativeDate,
+  formatTimeAgo,
+} from '../utils/dateFormat';
+import { selectLocale, selectLogicalDate } from './settingsSelectors';
 
 /** Returns "20 min ago" for a `timestamp` of today, otherwise its relative date. */
 export function selectAgeText(stores, timestamp) {
@@ -8,4 +12,14 @@ export function selectAgeText(stores, timestamp) {
   return date === today
     ? formatTimeAgo(timestamp, stores.clock.getValue('nowMs'))
     : formatRelativeDate(date, today);
+}
+
+/** Returns "Yesterday, 6:30 PM". `date` is the record's stored date, if it has one. */
+export function selectDayAndTimeText(
+  stores,
+  timestamp,
+  date = selectLogicalDate(stores, timestamp),
+) {
+  const dayText = formatRelativeDate(date, stores.clock.getValue('today'));
+  return `${dayText}, ${formatInstantTime(timestamp, selectLocale(stores))}`;
 }

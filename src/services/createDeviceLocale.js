@@ -1,5 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import { getCalendars } from 'expo-localization';
+import { PixelRatio } from 'react-native';
 import { runBestEffort } from './runBestEffort';
 
 /**
@@ -16,6 +17,7 @@ export function createDeviceLocale() {
       return {
         uses24HourClock: uses24hourClock,
         firstWeekday: firstWeekday - 1,
+        fontScale: PixelRatio.getFontScale(),
       };
     },
     hasTimeZoneChanged: () => getCalendars()[0].timeZone !== launchTimeZone,

@@ -42,6 +42,14 @@ export function formatRelativeDate(date, today) {
   return RELATIVE_DAY_NAMES[dayOffset] ?? WEEKDAY_NAMES[getWeekday(date)];
 }
 
+/** Returns `formatRelativeDate` with "today", "tomorrow" and "yesterday" in lower case. */
+export function formatRelativeDateInSentence(date, today) {
+  const text = formatRelativeDate(date, today);
+  return Math.abs(countDaysBetween(today, date)) > 1
+    ? text
+    : text.toLowerCase();
+}
+
 /** Returns "January", with the year when it differs from that of `today`. */
 export function formatMonth(month, today) {
   return formatDate(

@@ -1,4 +1,5 @@
 import { createFakeAuthenticator } from './createFakeAuthenticator';
+import { createFakeDeviceLocale } from './createFakeDeviceLocale';
 import { createFakeFileSystem } from './createFakeFileSystem';
 import { createFakeNotifier } from './createFakeNotifier';
 import { createFakeStorage } from './createFakeStorage';
@@ -21,11 +22,7 @@ export function createFakeServices(overrides) {
     fileSystem: createFakeFileSystem(),
     wakeLock: createFakeWakeLock(),
     haptics: { playTick() {} },
-    deviceLocale: {
-      getPreferences: () => ({ uses24HourClock: false, firstWeekday: 0 }),
-      hasTimeZoneChanged: () => false,
-      reloadApp() {},
-    },
+    deviceLocale: createFakeDeviceLocale(),
     splashScreen: { hide() {} },
     TimePicker: FakeTimePicker,
     ...overrides,

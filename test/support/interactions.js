@@ -47,3 +47,10 @@ export async function performAccessibilityAction(element, actionName) {
   fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
   await advanceTime(0);
 }
+
+/** Returns the accessible names of the visible elements with `role`, in screen order. */
+export function listControlNames(role, name) {
+  return screen
+    .queryAllByRole(role, { name })
+    .map(({ props }) => props.accessibilityLabel ?? props.children);
+}

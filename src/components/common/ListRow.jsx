@@ -1,5 +1,6 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { View } from 'react-native';
+import { joinLabels } from '../../utils/textFormat';
 import AppText from './AppText';
 import Caption from './Caption';
 import Control from './Control';
@@ -60,9 +61,7 @@ const ListRow = ({
       {leadingControl}
       {onPress ? (
         <Control
-          label={[title, subtitle, value, trailingLabel]
-            .filter(Boolean)
-            .join(', ')}
+          label={joinLabels(title, subtitle, value, trailingLabel)}
           onPress={onPress}
           className={BODY_CLASS}
           {...controlProps}

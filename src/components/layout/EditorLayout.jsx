@@ -1,11 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useCloseRoute } from '../../hooks/useCloseRoute';
-import { useSheet } from '../../hooks/useSheet';
-import ActionSheet from '../common/ActionSheet';
 import DetailLayout from './DetailLayout';
 import PageScrollView from './PageScrollView';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /**
  * The screen around a `useEditorForm` result: Save, and a question before
@@ -17,25 +15,10 @@ const EditorLayout = ({
   children,
   ...layoutProps
 }) => {
-  const navigation = useNavigation();
   const closeRoute = useCloseRoute();
-  const openSheet = useSheet();
   const { toast } = useRuntime().stores;
 
-  usePreventRemove(form.hasUnsavedChanges && !form.isClosed, ({ data }) =>
-    openSheet(ActionSheet, {
-      title: 'Discard your changes?',
-      message: "What you changed here hasn't been saved.",
-      cancelLabel: 'Keep editing',
-      actions: [
-        {
-          label: 'Discard',
-          variant: 'muted',
-          onPress: () => navigation.dispatch(data.action),
-        },
-      ],
-    }),
-  );
+  useDiscardConfirmation(form.hasUnsavedChanges && !form.isClosed);
 
   useEffect(() => {
     if (form.isClosed) {

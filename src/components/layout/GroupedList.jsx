@@ -3,6 +3,11 @@ import { FlatList, View } from 'react-native';
 import { useBottomBarLayout } from '../../hooks/useBottomBarLayout';
 import SectionHeader from '../common/SectionHeader';
 import GroupedListRow from './GroupedListRow';
+import KeyboardScrollView from './KeyboardScrollView';
+
+function renderScrollView(scrollProps) {
+  return <KeyboardScrollView {...scrollProps} />;
+}
 
 function flattenSections(sections, hasSeparateCards) {
   return sections.flatMap(section => {
@@ -27,6 +32,7 @@ const GroupedList = ({
   hasSeparateCards = false,
   getSectionAction,
   header,
+  footer,
   emptyState,
   onEndReached,
 }) => {
@@ -62,14 +68,14 @@ const GroupedList = ({
           {header}
         </View>
       }
+      ListFooterComponent={<View className="gap-3 px-4">{footer}</View>}
       ListEmptyComponent={<View className="px-4">{emptyState}</View>}
       contentContainerStyle={{ paddingBottom: contentInset }}
       onEndReached={onEndReached}
       initialNumToRender={12}
       windowSize={5}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={renderScrollView}
       keyboardDismissMode="on-drag"
-      showsVerticalScrollIndicator={false}
     />
   );
 };

@@ -1,20 +1,16 @@
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useBottomBarLayout } from '../../hooks/useBottomBarLayout';
+import KeyboardScrollView from './KeyboardScrollView';
 
-/** Scrolls a screen's content clear of the bottom bar and the keyboard. */
-const PageScrollView = ({ children }) => {
+/** A screen body that scrolls clear of the bottom bar. */
+const PageScrollView = ({ children, ...scrollProps }) => {
   const { contentInset } = useBottomBarLayout();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={contentInset}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-    >
+    <KeyboardScrollView {...scrollProps}>
       <View className="gap-3 px-4 pt-2" style={{ paddingBottom: contentInset }}>
         {children}
       </View>
-    </KeyboardAwareScrollView>
+    </KeyboardScrollView>
   );
 };
 

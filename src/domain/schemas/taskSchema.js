@@ -27,6 +27,10 @@ const recurrenceSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
+function hasDistinctIds(subtasks) {
+  return new Set(subtasks.map(subtask => subtask.id)).size === subtasks.length;
+}
+
 export const taskTitleSchema = shortTextSchema.min(
   1,
   'Give it a title to save it.',
@@ -45,6 +49,7 @@ export const taskSchema = z
     doneAt: defaultToNull(timestampSchema),
     subtasks: z
       .array(subtaskSchema)
+      .refine(hasDistinctIds, 'Two steps have the same id.')
       .transform(subtasks => subtasks.filter(subtask => subtask.text !== ''))
       .default([]),
     recurrence: defaultToNull(recurrenceSchema),
