@@ -1,9 +1,17 @@
 import { INBOX_PARTITION_KEY } from '../stores/collectionDefinitions';
 import { sortByDescending } from '../utils/arrays';
+import { formatCount } from '../utils/textFormat';
 import { readMonthSections } from './collectionSelectors';
 
-export function selectInboxCount({ brainDumpItems }) {
-  return brainDumpItems.getPartition(INBOX_PARTITION_KEY).length;
+export function selectThought({ brainDumpItems }, itemId) {
+  return brainDumpItems.findLoadedById(itemId);
+}
+
+export function selectBrainDumpStatusText({ brainDumpItems }) {
+  const count = brainDumpItems.getPartition(INBOX_PARTITION_KEY).length;
+  return count > 0
+    ? `${formatCount(count, 'thought')} parked`
+    : 'Park a thought';
 }
 
 /** Returns the list for `segment`: 'inbox' or 'sorted'. Only sorted items are paged. */

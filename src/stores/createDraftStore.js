@@ -1,5 +1,6 @@
 import { draftSchema } from '../domain/schemas/draftSchema';
 import { createCollectionStore } from './createCollectionStore';
+import { createMemoryStore } from './createMemoryStore';
 
 const WRITE_DELAY_MS = 400;
 
@@ -9,28 +10,46 @@ export function createDraftStore(context) {
     { name: 'drafts', schema: draftSchema, getPartitionKey: draft => draft.id },
     context,
   );
-  const pendingValues = new Map();
+  const store = createMemoryStore(context.readTracker, { unwrittenDrafts: [] });
   let timeoutId = null;
 
+  function getUnwrittenDrafts() {
+    return store.getValue('unwrittenDrafts');
+  }
+
+  /** Replaces the unwritten values of `id`, or drops them when `values` is undefined. */
+  function setUnwrittenValues(id, values) {
+    const otherDrafts = getUnwrittenDrafts().filter(draft => draft.id !== id);
+    store.setState({
+      unwrittenDrafts: values ? [...otherDrafts, { id, values }] : otherDrafts,
+    });
+  }
+
   function getDraft(id) {
-    return pendingValues.get(id) ?? collection.getPartition(id)[0]?.values;
+    const unwrittenDraft = getUnwrittenDrafts().find(draft => draft.id === id);
+    return (unwrittenDraft ?? collection.getPartition(id)[0])?.values;
+  }
+
+  function listDraftIds() {
+    const unwrittenIds = getUnwrittenDrafts().map(draft => draft.id);
+    return [...new Set([...collection.getPartitionKeys(), ...unwrittenIds])];
   }
 
   function flushDrafts() {
     clearTimeout(timeoutId);
     timeoutId = null;
     try {
-      pendingValues.forEach((values, id) => {
-        collection.saveRecord({ id, values });
-        pendingValues.delete(id);
-      });
+      for (const draft of getUnwrittenDrafts()) {
+        collection.saveRecord(draft);
+        setUnwrittenValues(draft.id, undefined);
+      }
     } catch {
-      // Unwritten values stay in `pendingValues`, so the next flush retries them.
+      // The draft stays in `unwrittenDrafts`, so the next flush retries it.
     }
   }
 
   function updateDraft(id, values) {
-    pendingValues.set(id, values);
+    setUnwrittenValues(id, values);
     timeoutId ??= setTimeout(flushDrafts, WRITE_DELAY_MS);
   }
 
@@ -40,18 +59,19 @@ export function createDraftStore(context) {
       collection.getPartition(id).forEach(collection.removeRecord);
       return writeRecords?.();
     });
-    pendingValues.delete(id);
+    setUnwrittenValues(id, undefined);
     return result;
   }
 
   function reloadState() {
-    pendingValues.clear();
     collection.reloadState();
+    store.setState({ unwrittenDrafts: [] });
   }
 
   return {
-    subscribe: collection.subscribe,
+    subscribe: store.subscribe,
     getDraft,
+    listDraftIds,
     updateDraft,
     removeDraft,
     flushDrafts,

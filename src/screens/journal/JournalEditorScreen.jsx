@@ -1,5 +1,102 @@
-import DetailLayout from '../../components/layout/DetailLayout';
+import {
+  deleteJournalEntry,
+  discardJournalDraft,
+  saveJournalEntry,
+} from '../../actions/journalActions';
+import AppText from '../../components/common/AppText';
+import Button from '../../components/common/Button';
+import Caption from '../../components/common/Caption';
+import Card from '../../components/common/Card';
+import DeleteButton from '../../components/common/DeleteButton';
+import TextField from '../../components/fields/TextField';
+import EditorLayout from '../../components/layout/EditorLayout';
+import { findPrompt } from '../../domain/journalPrompts';
+import { journalEntrySchema } from '../../domain/schemas/journalEntrySchema';
+import { useAction } from '../../hooks/useAction';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useSelector } from '../../hooks/useSelector';
+import { getJournalDraftId } from '../../selectors/journalSelectors';
+import { selectDayAndTimeText } from '../../selectors/timeTextSelectors';
+import { getTimestamp } from '../../utils/dateKeys';
+import { createId } from '../../utils/ids';
 
-const JournalEditorScreen = () => <DetailLayout title="JournalEditor" />;
+function createEntryValues(promptId) {
+  const createdAt = getTimestamp();
+  return {
+    id: createId(),
+    promptId,
+    body: '',
+    createdAt,
+    updatedAt: createdAt,
+  };
+}
+
+const JournalEditorScreen = ({ route }) => {
+  const { entryId, promptId } = route.params;
+  const draftId = getJournalDraftId(route.params);
+  const deleteEntry = useAction(deleteJournalEntry, 'Entry deleted');
+  const discardDraft = useAction(discardJournalDraft, 'Draft discarded');
+  const form = useEditorForm({
+    schema: journalEntrySchema,
+    getInitialValues: ({ journalEntries }) =>
+      (entryId && journalEntries.findById(entryId)) ||
+      createEntryValues(promptId),
+    action: saveJournalEntry,
+    successMessage: 'Entry saved',
+    draftId,
+  });
+  const { values, initialValues } = form;
+  const timeText = useSelector(selectDayAndTimeText, values.createdAt);
+  const hasDraft = values.body !== initialValues.body;
+
+  // The draft carries both ids so that the Journal screen can reopen it.
+  const handleBodyChange = body =>
+    form.updateValues({ body, entryId, promptId: values.promptId });
+
+  const handleDiscard = () => {
+    if (discardDraft(draftId)) {
+      form.closeForm();
+    }
+  };
+
+  const handleDelete = () => {
+    if (deleteEntry(initialValues, draftId)) {
+      form.closeForm();
+    }
+  };
+
+  return (
+    <EditorLayout form={form} title={entryId ? 'Edit entry' : 'New entry'}>
+      <Card tone="brown" className="gap-1 p-4">
+        <Caption color="brown">{timeText}</Caption>
+        <AppText variant="heading">
+          {findPrompt(values.promptId)?.text ?? 'Anything you like'}
+        </AppText>
+      </Card>
+      <TextField
+        accessibleName="Your entry"
+        placeholder="Start anywhere"
+        hint={hasDraft && 'Kept as a draft until you save.'}
+        autoFocus={!entryId}
+        multiline
+        scrollEnabled={false}
+        className="min-h-56"
+        {...form.getFieldProps('body')}
+        onChange={handleBodyChange}
+      />
+      {hasDraft && (
+        <Button
+          variant="text"
+          label="Discard draft"
+          className="self-center"
+          onPress={handleDiscard}
+        />
+      )}
+      {values.id === entryId && (
+        <DeleteButton label="Delete entry" onPress={handleDelete} />
+      )}
+    </EditorLayout>
+  );
+};
 
 export default JournalEditorScreen;
