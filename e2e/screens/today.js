@@ -1,0 +1,38 @@
+const OPEN_CAPTURE = ['button', 'Quick Capture'];
+
+module.exports = [
+  { name: 'welcome', scenarios: ['fresh'] },
+  {
+    name: 'notification-request',
+    scenarios: ['fresh'],
+    steps: [['button', 'Continue']],
+  },
+  { name: 'today', scenarios: ['empty', 'sample', 'longText'] },
+  {
+    name: 'today-end',
+    scenarios: ['empty', 'sample'],
+    steps: [['button', 'Good']],
+  },
+  { name: 'track', scenarios: ['empty', 'sample'], steps: [['tab', 'Track']] },
+  { name: 'capture-thought', scenarios: ['sample'], steps: [OPEN_CAPTURE] },
+  {
+    name: 'capture-mood',
+    scenarios: ['sample'],
+    steps: [OPEN_CAPTURE, ['radio', 'Mood']],
+  },
+  {
+    name: 'capture-task-invalid',
+    scenarios: ['sample'],
+    steps: [OPEN_CAPTURE, ['radio', 'Task'], ['button', 'Save']],
+  },
+  {
+    name: 'capture-write-error',
+    scenarios: ['sample'],
+    query: 'storage=failing',
+    steps: [
+      OPEN_CAPTURE,
+      ['textbox', 'Your thought', 'Renew prescription'],
+      ['button', 'Save'],
+    ],
+  },
+];
