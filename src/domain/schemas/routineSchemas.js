@@ -6,6 +6,7 @@ import {
   idSchema,
   nameSchema,
   requiredWeekdaysSchema,
+  shortTextSchema,
   timeSchema,
   timestampSchema,
 } from './fieldSchemas';
@@ -16,6 +17,14 @@ export const routineSchema = z.object({
   kind: z.enum(['morning', 'work', 'winddown', 'custom']),
   reminderTime: defaultToNull(timeSchema),
   days: requiredWeekdaysSchema.default(EVERY_DAY),
+});
+
+/** A routine with its ordered steps. Blank steps are dropped. */
+export const routineFormSchema = routineSchema.extend({
+  steps: z
+    .array(z.object({ id: idSchema, text: shortTextSchema }))
+    .transform(steps => steps.filter(step => step.text !== ''))
+    .refine(steps => steps.length > 0, 'Add at least one step.'),
 });
 
 export const routineStepSchema = z.object({
