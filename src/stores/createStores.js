@@ -43,7 +43,10 @@ export function createStores({ storage, deviceLocale }, collectionDefinitions) {
     notificationStatus: createMemoryStore(readTracker, {
       permission: null,
       exactAlarmPermission: null,
+      isReminderChannelBlocked: false,
+      isTimerChannelBlocked: false,
       pendingRoute: null,
+      message: null,
     }),
   };
 

@@ -33,7 +33,7 @@ const DayCell = ({ variant, icon, text, isLarge, ...controlProps }) => {
         className={`aspect-square w-[88%] ${isLarge ? 'max-w-11' : 'max-w-9'} items-center justify-center rounded-full border ${VARIANT_CLASSES[variant]}`}
       >
         {icon ? (
-          <Icon icon={icon} color={color} size={15} />
+          <Icon icon={icon} color={color} size={isLarge ? 20 : 15} />
         ) : (
           <AppText variant="cell" color={color}>
             {text}

@@ -22,7 +22,7 @@ const JournalEntryCard = ({ record: entry }) => {
 
   return (
     <Control
-      label={joinLabels(timeText, prompt?.text, excerpt)}
+      label={joinLabels(timeText, category?.label, prompt?.text, excerpt)}
       onPress={() =>
         navigation.navigate(ROUTES.journalEditor, { entryId: entry.id })
       }
