@@ -22,10 +22,9 @@ export function selectDailyMood({ moodEntries }, dates) {
   );
 }
 
-/** A restored backup may hold several logs for one date. Their durations add up. */
 export function selectDailySleepMinutes({ sleepLogs }, dates) {
-  return readDailyRecords(sleepLogs, dates).map(logs =>
-    logs.length === 0 ? null : calculateSum(logs.map(getSleepMinutes)),
+  return readDailyRecords(sleepLogs, dates).map(([log]) =>
+    log ? getSleepMinutes(log) : null,
   );
 }
 

@@ -1,7 +1,14 @@
 import { MOOD_LABELS } from '../constants/moodScores';
+import { calculateDailyMean } from '../domain/dailyValues';
+import { listFrequentEmotions } from '../domain/moodEntries';
 import { formatInstantTime, formatShortDate } from '../utils/dateFormat';
-import { addDays } from '../utils/dateKeys';
-import { readNewestMonths } from './collectionSelectors';
+import { addDays, listDatesEndingOn } from '../utils/dateKeys';
+import {
+  readDateRange,
+  readMonthSections,
+  readNewestMonths,
+} from './collectionSelectors';
+import { selectDailyMood } from './dailyValueSelectors';
 import { selectLocale } from './settingsSelectors';
 
 /** Returns the most recent check-in, or null. */
@@ -26,4 +33,23 @@ export function selectMoodStatusText(stores) {
   return entry.date === addDays(today, -1)
     ? `${label} yesterday`
     : `${label} on ${formatShortDate(entry.date, today)}`;
+}
+
+/** Returns the daily moods of the last `dayCount` days, their average and their top emotions. */
+export function selectMoodTrend(stores, dayCount) {
+  const today = stores.clock.getValue('today');
+  const dates = listDatesEndingOn(today, dayCount);
+  const values = selectDailyMood(stores, dates);
+  return {
+    dates,
+    values,
+    average: calculateDailyMean(values),
+    frequentEmotions: listFrequentEmotions(
+      readDateRange(stores.moodEntries, dates[0], today),
+    ),
+  };
+}
+
+export function selectMoodPage(stores, minCount) {
+  return readMonthSections(stores, stores.moodEntries, minCount, 'at');
 }

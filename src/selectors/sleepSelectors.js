@@ -1,12 +1,61 @@
-import { getSleepMinutes } from '../domain/sleepTimes';
+import { calculateDailyMean } from '../domain/dailyValues';
+import {
+  calculateMeanTime,
+  getSleepFormValues,
+  getSleepMinutes,
+} from '../domain/sleepTimes';
 import { sortByDescending } from '../utils/arrays';
 import { formatDuration, formatShortDate } from '../utils/dateFormat';
-import { readNewestMonths } from './collectionSelectors';
+import { listDatesEndingOn } from '../utils/dateKeys';
+import { calculateMean } from '../utils/statistics';
+import {
+  readDateRange,
+  readMonthSections,
+  readNewestMonths,
+} from './collectionSelectors';
+import { selectDailySleepMinutes } from './dailyValueSelectors';
 
-/** Returns the log with the latest date, if any. */
-export function selectLatestSleepLog({ sleepLogs }) {
+const DEFAULT_FORM_VALUES = { bedTime: '23:00', wakeTime: '07:00', quality: 3 };
+
+function selectLatestSleepLog({ sleepLogs }) {
   const { records } = readNewestMonths(sleepLogs, 1);
   return sortByDescending(records, log => log.date)[0];
+}
+
+/** Returns the log of the night that ended on `date`, if any. */
+export function selectSleepLog({ sleepLogs }, date) {
+  return readDateRange(sleepLogs, date, date)[0];
+}
+
+/** Returns form values for last night: its own log's, or else those of the latest log. */
+export function selectLastNightFormValues(stores) {
+  const date = stores.clock.getValue('calendarDate');
+  const log = selectSleepLog(stores, date) ?? selectLatestSleepLog(stores);
+  return { ...(log ? getSleepFormValues(log) : DEFAULT_FORM_VALUES), date };
+}
+
+/** Returns the minutes of the last `dayCount` nights, and `averages`, null without a log. */
+export function selectSleepTrend(stores, dayCount) {
+  const endDate = stores.clock.getValue('calendarDate');
+  const dates = listDatesEndingOn(endDate, dayCount);
+  const values = selectDailySleepMinutes(stores, dates);
+  const nights = readDateRange(stores.sleepLogs, dates[0], endDate).map(
+    getSleepFormValues,
+  );
+  if (nights.length === 0) {
+    return { dates, values, averages: null };
+  }
+  const averages = {
+    minutes: calculateDailyMean(values),
+    bedTime: calculateMeanTime(nights.map(night => night.bedTime)),
+    wakeTime: calculateMeanTime(nights.map(night => night.wakeTime)),
+    quality: calculateMean(nights.map(night => night.quality)),
+  };
+  return { dates, values, averages };
+}
+
+export function selectSleepPage(stores, minCount) {
+  return readMonthSections(stores, stores.sleepLogs, minCount, 'wakeAt');
 }
 
 export function selectSleepStatusText(stores) {

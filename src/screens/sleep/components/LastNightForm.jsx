@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import { saveSleepLog } from '../../../actions/sleepActions';
+import AppText from '../../../components/common/AppText';
+import Button from '../../../components/common/Button';
+import CheckMark from '../../../components/common/CheckMark';
+import { useDiscardConfirmation } from '../../../components/layout/useDiscardConfirmation';
+import { sleepFormSchema } from '../../../domain/schemas/sleepLogSchema';
+import { useEditorForm } from '../../../hooks/useEditorForm';
+import { useSelector } from '../../../hooks/useSelector';
+import {
+  selectLastNightFormValues,
+  selectSleepLog,
+} from '../../../selectors/sleepSelectors';
+import SleepFormCard from './SleepFormCard';
+
+/** Starts on last night, and returns to it after an earlier night is saved. */
+const LastNightForm = () => {
+  const form = useEditorForm({
+    schema: sleepFormSchema,
+    getInitialValues: selectLastNightFormValues,
+    action: saveSleepLog,
+    successMessage: 'Sleep saved',
+  });
+  const savedLog = useSelector(selectSleepLog, form.initialValues.date);
+
+  useDiscardConfirmation(form.hasUnsavedChanges);
+
+  const handleSave = () => {
+    if (form.submitForm()) {
+      form.resetForm();
+    }
+  };
+
+  return (
+    <SleepFormCard form={form}>
+      {savedLog && !form.hasUnsavedChanges ? (
+        <View className="min-h-[54px] flex-row items-center justify-center gap-2">
+          <CheckMark isChecked />
+          <AppText variant="bodyBold" color="accent">
+            Saved
+          </AppText>
+        </View>
+      ) : (
+        <Button label="Save" onPress={handleSave} />
+      )}
+    </SleepFormCard>
+  );
+};
+
+export default LastNightForm;
