@@ -1,11 +1,12 @@
-import { findSlotLog, getMedicationSchedule } from '../domain/doseSlots';
+import { getDefaultTakenAt } from '../domain/doseCorrection';
+import { getMedicationSchedule } from '../domain/doseSlots';
 import { getRefillReminderDate } from '../domain/medicationSupply';
 import {
   selectDoseLogs,
   selectMedication,
 } from '../selectors/medicationSelectors';
 import { selectSupplyLogs } from '../selectors/supplySelectors';
-import { getCalendarDate, getInstantMs, getTimestamp } from '../utils/dateKeys';
+import { getCalendarDate, getTimestamp } from '../utils/dateKeys';
 import { createId } from '../utils/ids';
 
 const DOUBLE_TAP_INTERVAL_MS = 3000;
@@ -30,9 +31,24 @@ function updateRefillReminder(stores, previousLog, nextLog) {
   }
 }
 
-/** `previousLog` is null for an insert, and `nextLog` is null for a removal. */
+function hasConflictingLog(stores, { id, medicationId, date, scheduledTime }) {
+  return (
+    scheduledTime !== null &&
+    selectDoseLogs(stores, medicationId, date, date).some(
+      log => log.scheduledTime === scheduledTime && log.id !== id,
+    )
+  );
+}
+
+/**
+ * `previousLog` is null for an insert, and `nextLog` is null for a removal.
+ * Does nothing when the slot of `nextLog` has another log.
+ */
 function replaceDoseLog(runtime, previousLog, nextLog) {
   const { stores } = runtime;
+  if (nextLog && hasConflictingLog(stores, nextLog)) {
+    return undefined;
+  }
   runtime.runTransaction(() => {
     if (nextLog) {
       stores.doseLogs.saveRecord(nextLog);
@@ -63,13 +79,13 @@ export function logDose(
   { medicationId, date, scheduledTime, status, isTakenNow },
 ) {
   const medication = selectMedication(runtime.stores, medicationId);
-  const dateLogs = selectDoseLogs(runtime.stores, medicationId, date, date);
-  if (!medication || findSlotLog(dateLogs, scheduledTime)) {
+  if (!medication) {
     return undefined;
   }
-  const takenAt = isTakenNow
-    ? getTimestamp()
-    : getTimestamp(getInstantMs(date, scheduledTime));
+  const takenAt = getDefaultTakenAt(
+    { date, scheduledTime, isTakenNow },
+    runtime.stores.clock.readCurrentTime().nowMs,
+  );
   return insertDoseLog(runtime, medication, {
     date,
     scheduledTime,
@@ -100,7 +116,8 @@ export function logAsNeededDose(runtime, medication) {
 
 /** A scheduled log stays on its slot. An as-needed log follows a changed `takenAt`. */
 export function correctDoseLog(runtime, log, { status, takenAt, dosage }) {
-  const isMoved = log.scheduledTime === null && takenAt !== log.takenAt;
+  const isMoved =
+    log.scheduledTime === null && status === 'taken' && takenAt !== log.takenAt;
   return replaceDoseLog(runtime, log, {
     ...log,
     status,

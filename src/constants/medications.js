@@ -1,4 +1,5 @@
 export const ADHERENCE_DAY_COUNT = 7;
+export const DEFAULT_DOSE_TIME = '08:00';
 
 // A night runs from `EVENING_START_TIME` to `NIGHT_END_TIME` on the next date.
 export const EVENING_START_TIME = '17:00';

@@ -1,11 +1,14 @@
 // A slot is one scheduled dose: `{ medication, date, time, dosage, log, isPending }`.
 // `log` is null while it is unlogged. Only a pending slot is shown as due or reminds.
 import { EVENING_START_TIME, NIGHT_END_TIME } from '../constants/medications';
+import { MS_PER_MINUTE } from '../constants/time';
 import { groupBy } from '../utils/arrays';
 import {
   addDays,
   getCalendarDate,
   getLocalTime,
+  getMinutesOfDay,
+  getTimestamp,
   getWeekday,
 } from '../utils/dateKeys';
 import { findPastSchedule } from './scheduleHistory';
@@ -21,6 +24,12 @@ export function isTaken(log) {
 /** Returns an object with the `dosage`, `times`, `days` and `active` in force on `date`. */
 export function getMedicationSchedule(medication, date) {
   return findPastSchedule(medication.scheduleHistory, date) ?? medication;
+}
+
+/** Returns the 'HH:mm' that is `minuteCount` after `time`, wrapping around midnight. */
+export function shiftTime(time, minuteCount) {
+  const instantMs = (getMinutesOfDay(time) + minuteCount) * MS_PER_MINUTE;
+  return getTimestamp(instantMs).slice(11, 16);
 }
 
 /** Returns a local 'YYYY-MM-DDTHH:mm' key. Keys compare with `<`. */
@@ -93,17 +102,12 @@ export function listDoseSlots(medication, logs, dates, calendarDate) {
       times = [...new Set([...times, ...loggedTimes])].sort();
     }
     times.forEach(time => {
-      const log = findSlotLog(dateLogs, time);
+      const log =
+        dateLogs.find(({ scheduledTime }) => scheduledTime === time) ?? null;
       const dosage = log?.dosage || schedule.dosage;
       const isPending = !log && canBeDue(date, time);
       slots.push({ medication, date, time, dosage, log, isPending });
     });
   });
   return slots;
-}
-
-/** Returns the log for `time` among one date's logs, or null. Of restored duplicates, a taken one wins. */
-export function findSlotLog(dateLogs, time) {
-  const slotLogs = dateLogs.filter(log => log.scheduledTime === time);
-  return slotLogs.find(isTaken) ?? slotLogs[0] ?? null;
 }

@@ -1,5 +1,30 @@
+import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
+import EmptyState from '../../components/common/EmptyState';
 import DetailLayout from '../../components/layout/DetailLayout';
+import GroupedList from '../../components/layout/GroupedList';
+import { usePagedSelector } from '../../hooks/usePagedSelector';
+import { selectDoseHistoryPage } from '../../selectors/doseSelectors';
+import DoseHistoryRow from './components/DoseHistoryRow';
 
-const DoseHistoryScreen = () => <DetailLayout title="DoseHistory" />;
+const DoseHistoryScreen = () => {
+  const page = usePagedSelector(selectDoseHistoryPage);
+  return (
+    <DetailLayout title="Dose history">
+      <GroupedList
+        sections={page.sections}
+        RowComponent={DoseHistoryRow}
+        onEndReached={page.loadMore}
+        emptyState={
+          <EmptyState
+            icon={faClockRotateLeft}
+            tone="teal"
+            title="No doses logged yet"
+            message="Each dose you log is kept here, with its time and dosage."
+          />
+        }
+      />
+    </DetailLayout>
+  );
+};
 
 export default DoseHistoryScreen;

@@ -1,0 +1,113 @@
+// A time row is one dose in the editor: `{ savedTime, time }`. `savedTime` is its time
+// when the editor opened, or null for an added row. It tells a moved time from a new one.
+import { DEFAULT_DOSE_TIME } from '../constants/medications';
+import { addDays, getCalendarDate, getLocalTime } from '../utils/dateKeys';
+import { getMedicationSchedule, shiftTime } from './doseSlots';
+import { appendPastSchedule } from './scheduleHistory';
+
+const ADDED_ROW_OFFSET_MINUTES = 5 * 60;
+
+function pickSchedule({ dosage, times, days, active }) {
+  return { dosage, times, days, active };
+}
+
+function isSameSchedule(left, right) {
+  return (
+    JSON.stringify(pickSchedule(left)) === JSON.stringify(pickSchedule(right))
+  );
+}
+
+export function createTimeRows(times) {
+  return times.map(time => ({ savedTime: time, time }));
+}
+
+export function appendTimeRow(timeRows) {
+  const lastRow = timeRows[timeRows.length - 1];
+  const time = lastRow
+    ? shiftTime(lastRow.time, ADDED_ROW_OFFSET_MINUTES)
+    : DEFAULT_DOSE_TIME;
+  return [...timeRows, { savedTime: null, time }];
+}
+
+/** Treats a time that was removed and added again as unchanged. */
+function restoreSavedTimes(timeRows, savedTimes) {
+  const removedTimes = savedTimes.filter(
+    time => !timeRows.some(row => row.savedTime === time),
+  );
+  return timeRows.map(row =>
+    row.savedTime === null && removedTimes.includes(row.time)
+      ? { ...row, savedTime: row.time }
+      : row,
+  );
+}
+
+/**
+ * Returns the times that apply for the rest of a day that already has `dateLogs`.
+ * Each unlogged time in the result comes from a distinct time that was unlogged
+ * before the edit, so no sequence of edits makes a logged dose due again.
+ */
+function getTransitionTimes(medication, timeRows, dateLogs, nowMs) {
+  const rows = restoreSavedTimes(timeRows, medication.times);
+  const { times } = getMedicationSchedule(medication, getCalendarDate(nowMs));
+  const transitionTimes = times.flatMap(time => {
+    const row = rows.find(({ savedTime }) => savedTime === time);
+    if (dateLogs.some(log => log.scheduledTime === time)) {
+      // A moved dose keeps its slot, so that it is due again if its log is cleared.
+      const isRemoved = !row && medication.times.includes(time);
+      return isRemoved ? [] : [time];
+    }
+    const isKept = row && (row.time === time || row.time > getLocalTime(nowMs));
+    return isKept ? [row.time] : [];
+  });
+  return [...new Set(transitionTimes)].sort();
+}
+
+/** Returns the history that keeps every day before `calendarDate` as it is. */
+function getPastSchedules(medication, nextSchedule, logs, calendarDate) {
+  const pastSchedules = medication.scheduleHistory.filter(
+    schedule => schedule.lastDate < calendarDate,
+  );
+  const outgoingSchedule = pickSchedule(
+    getMedicationSchedule(medication, addDays(calendarDate, -1)),
+  );
+  const hasPastDays =
+    !medication.createdAt ||
+    getCalendarDate(medication.createdAt) < calendarDate ||
+    logs.some(log => log.date < calendarDate);
+  return hasPastDays && !isSameSchedule(outgoingSchedule, nextSchedule)
+    ? appendPastSchedule(pastSchedules, outgoingSchedule, calendarDate)
+    : pastSchedules;
+}
+
+/**
+ * Returns `medication` with `changes` applied from `nowMs`. `changes` may hold `dosage`,
+ * `timeRows`, `days` and `active`. `logs` are the medication's logs of the past week.
+ */
+export function applyScheduleEdit(medication, changes, logs, nowMs) {
+  const { timeRows = createTimeRows(medication.times) } = changes;
+  const calendarDate = getCalendarDate(nowMs);
+  const times = timeRows.map(row => row.time).sort();
+  const schedule = pickSchedule({ ...medication, ...changes, times });
+  const dateLogs = logs.filter(log => log.date === calendarDate);
+  const transitionSchedule = {
+    ...schedule,
+    times:
+      dateLogs.length > 0
+        ? getTransitionTimes(medication, timeRows, dateLogs, nowMs)
+        : times,
+    lastDate: calendarDate,
+  };
+  const pastSchedules = getPastSchedules(
+    medication,
+    transitionSchedule,
+    logs,
+    calendarDate,
+  );
+  return {
+    ...medication,
+    ...schedule,
+    scheduleHistory: isSameSchedule(transitionSchedule, schedule)
+      ? pastSchedules
+      : [...pastSchedules, transitionSchedule],
+  };
+}

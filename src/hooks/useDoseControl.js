@@ -1,0 +1,39 @@
+import { logDose } from '../actions/doseActions';
+import { useRuntime } from '../context/RuntimeContext';
+import { useAction } from './useAction';
+
+const SKIP_ACTION = { name: 'skip', label: 'Log as skipped' };
+
+/** Returns the `Control` props of an unlogged slot: a press is taken and a long press is skipped. */
+export function useDoseControl({ medication, date, time, isTakenNow }) {
+  const { haptics } = useRuntime().services;
+  const logTaken = useAction(logDose, 'Logged as taken');
+  const logSkipped = useAction(logDose, 'Logged as skipped');
+  const dose = {
+    medicationId: medication.id,
+    date,
+    scheduledTime: time,
+    isTakenNow,
+  };
+
+  function handleTake() {
+    haptics.playTick();
+    logTaken({ ...dose, status: 'taken' });
+  }
+
+  function handleSkip() {
+    haptics.playTick();
+    logSkipped({ ...dose, status: 'skipped' });
+  }
+
+  return {
+    onPress: handleTake,
+    onLongPress: handleSkip,
+    accessibilityActions: [SKIP_ACTION],
+    onAccessibilityAction({ nativeEvent }) {
+      if (nativeEvent.actionName === SKIP_ACTION.name) {
+        handleSkip();
+      }
+    },
+  };
+}
