@@ -35,7 +35,8 @@ export function isHabitScheduled(habit, date) {
 
 /**
  * Returns the scheduled days of `month` as `{ dayNumber, isChecked }`, newest first.
- * `checkedDates` is a Set.
+ * `checkedDates` is a Set. A checked day may use the previous day's schedule, so that
+ * a pause or an edit made after the check does not remove it from the streak.
  */
 export function listScheduledDays(habit, month, checkedDates) {
   const dayNumberOffset = getDayNumber(`${month}-01`) - 1;
@@ -44,8 +45,13 @@ export function listScheduledDays(habit, month, checkedDates) {
   for (let dayOfMonth = dayCount; dayOfMonth >= 1; dayOfMonth -= 1) {
     const date = `${month}-${padTwoDigits(dayOfMonth)}`;
     const dayNumber = dayNumberOffset + dayOfMonth;
-    if (getWeekdaysOn(habit, date).includes(getWeekdayOfDayNumber(dayNumber))) {
-      scheduledDays.push({ dayNumber, isChecked: checkedDates.has(date) });
+    const weekday = getWeekdayOfDayNumber(dayNumber);
+    const isChecked = checkedDates.has(date);
+    if (
+      getWeekdaysOn(habit, date).includes(weekday) ||
+      (isChecked && getWeekdaysOn(habit, addDays(date, -1)).includes(weekday))
+    ) {
+      scheduledDays.push({ dayNumber, isChecked });
     }
   }
   return scheduledDays;

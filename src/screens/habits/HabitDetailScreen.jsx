@@ -1,5 +1,45 @@
+import { useEffect } from 'react';
 import DetailLayout from '../../components/layout/DetailLayout';
+import Page from '../../components/layout/Page';
+import PageScrollView from '../../components/layout/PageScrollView';
+import { ROUTES } from '../../constants/routes';
+import { useCloseRoute } from '../../hooks/useCloseRoute';
+import { useSelector } from '../../hooks/useSelector';
+import { selectHabit } from '../../selectors/habitSelectors';
+import HabitOptionsCard from './components/HabitOptionsCard';
+import HabitOverview from './components/HabitOverview';
 
-const HabitDetailScreen = () => <DetailLayout title="HabitDetail" />;
+const HabitDetailScreen = ({ navigation, route }) => {
+  const { habitId } = route.params;
+  const habit = useSelector(selectHabit, habitId);
+  const closeRoute = useCloseRoute();
+
+  useEffect(() => {
+    if (!habit) {
+      closeRoute();
+    }
+  }, [habit, closeRoute]);
+
+  const handleEdit = () => navigation.navigate(ROUTES.habitEditor, { habitId });
+
+  if (!habit) {
+    return <Page />;
+  }
+  return (
+    <DetailLayout
+      title={habit.name}
+      headerAction={{
+        label: 'Edit',
+        accessibleName: 'Edit habit',
+        onPress: handleEdit,
+      }}
+    >
+      <PageScrollView>
+        <HabitOverview habit={habit} />
+        <HabitOptionsCard habit={habit} onEdit={handleEdit} />
+      </PageScrollView>
+    </DetailLayout>
+  );
+};
 
 export default HabitDetailScreen;
