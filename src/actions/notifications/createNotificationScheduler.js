@@ -44,6 +44,8 @@ export function createNotificationScheduler(runtime) {
   }
 
   function cancelAllNotifications() {
+    // A later call must not share a sync that runs before this operation.
+    queuedSync = null;
     return enqueueOperation(() => {
       reconciler.invalidateCache();
       return notifier.cancelAll();

@@ -1,6 +1,6 @@
 import { faBed } from '@fortawesome/free-solid-svg-icons/faBed';
 import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
-import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
+import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { useState } from 'react';
 import { updateSettings } from '../../actions/settingsActions';
 import EmptyState from '../../components/common/EmptyState';
@@ -24,7 +24,7 @@ const NO_QUIET_HOURS = { quietStart: '00:00', quietEnd: '00:00' };
 
 const TIME_ROWS = [
   { key: 'quietStart', title: 'From', label: 'Quiet from', icon: faBed },
-  { key: 'quietEnd', title: 'Until', label: 'Quiet until', icon: faSun },
+  { key: 'quietEnd', title: 'Until', label: 'Quiet until', icon: faMugHot },
 ];
 
 const QuietHoursScreen = () => {

@@ -1,6 +1,7 @@
-import { faPills } from '@fortawesome/free-solid-svg-icons/faPills';
+import { faCapsules } from '@fortawesome/free-solid-svg-icons/faCapsules';
 import { updateSettings } from '../../actions/settingsActions';
 import Card from '../../components/common/Card';
+import Field from '../../components/fields/Field';
 import SwitchRow from '../../components/fields/SwitchRow';
 import DetailLayout from '../../components/layout/DetailLayout';
 import PageScrollView from '../../components/layout/PageScrollView';
@@ -23,19 +24,22 @@ const RemindersScreen = () => {
       <PageScrollView>
         {permission && <PermissionCard permission={permission} />}
         <ExactAlarmNotice />
-        <Card>
-          <SwitchRow
-            icon={faPills}
-            title="Show medication names"
-            subtitle={
-              appLock
-                ? 'Names stay hidden while app lock is on'
-                : 'They can be read on your lock screen'
-            }
-            value={showMedicationNames}
-            onChange={value => saveSettings({ showMedicationNames: value })}
-          />
-        </Card>
+        <Field
+          hint={
+            appLock
+              ? 'While app lock is on, reminders show no names at all.'
+              : 'A medication name in a reminder can be read on your lock screen.'
+          }
+        >
+          <Card>
+            <SwitchRow
+              icon={faCapsules}
+              title="Show med names"
+              value={showMedicationNames}
+              onChange={value => saveSettings({ showMedicationNames: value })}
+            />
+          </Card>
+        </Field>
         <UpcomingReminders isPermitted={permission === 'granted'} />
       </PageScrollView>
     </DetailLayout>

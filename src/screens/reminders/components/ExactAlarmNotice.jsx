@@ -1,5 +1,4 @@
 import { faStopwatch } from '@fortawesome/free-solid-svg-icons/faStopwatch';
-import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import IconDisc from '../../../components/common/IconDisc';
 import ListRow from '../../../components/common/ListRow';
@@ -16,19 +15,12 @@ const ExactAlarmNotice = () => {
   return (
     <Card tone="amber">
       <ListRow
-        title="Exact timing is off"
-        subtitle="Timers and reminders may arrive late."
+        title="Allow exact timing"
+        subtitle="Without it, alerts may arrive late"
         leading={
           <IconDisc icon={faStopwatch} tone="amber" size="small" isOnTint />
         }
-        trailingControl={
-          <Button
-            variant="text"
-            label="Allow"
-            accessibleName="Allow exact timing"
-            onPress={notificationScheduler.openExactAlarmSettings}
-          />
-        }
+        onPress={notificationScheduler.openExactAlarmSettings}
       />
     </Card>
   );

@@ -1,8 +1,8 @@
+import { faCapsules } from '@fortawesome/free-solid-svg-icons/faCapsules';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
-import { faPills } from '@fortawesome/free-solid-svg-icons/faPills';
+import { faMugHot } from '@fortawesome/free-solid-svg-icons/faMugHot';
 import { faPrescriptionBottle } from '@fortawesome/free-solid-svg-icons/faPrescriptionBottle';
 import { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
-import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
 import IconDisc from '../../../components/common/IconDisc';
 import ListRow from '../../../components/common/ListRow';
 import { joinReminderNames } from '../../../domain/notifications/notificationText';
@@ -18,8 +18,8 @@ import { joinDetails } from '../../../utils/textFormat';
 const SOURCE_ICONS = {
   task: { icon: faListCheck, tone: 'indigo' },
   habit: { icon: faSeedling, tone: 'accent' },
-  routine: { icon: faSun, tone: 'amber' },
-  med: { icon: faPills, tone: 'teal' },
+  routine: { icon: faMugHot, tone: 'amber' },
+  med: { icon: faCapsules, tone: 'teal' },
   refill: { icon: faPrescriptionBottle, tone: 'teal' },
 };
 
