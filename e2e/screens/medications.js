@@ -1,0 +1,68 @@
+const OPEN_MEDICATIONS = [
+  ['tab', 'Track'],
+  ['button', /^Meds,/],
+];
+const OPEN_EDITOR = [
+  ...OPEN_MEDICATIONS,
+  ['button', /^Methylphenidate.*Last taken/],
+];
+const OPEN_NEW_EDITOR = [...OPEN_MEDICATIONS, ['button', 'New medication']];
+const OPEN_DELETE_SHEET = [...OPEN_EDITOR, ['button', 'Delete medication']];
+
+const ALL_SCENARIOS = ['empty', 'sample', 'longText'];
+const FILLED_SCENARIOS = ['sample', 'longText'];
+
+module.exports = [
+  { name: 'medications', scenarios: ALL_SCENARIOS, steps: OPEN_MEDICATIONS },
+  {
+    name: 'medications-paused',
+    scenarios: ['sample'],
+    steps: [...OPEN_DELETE_SHEET, ['button', 'Pause instead']],
+  },
+  {
+    name: 'medication-editor',
+    scenarios: FILLED_SCENARIOS,
+    steps: OPEN_EDITOR,
+  },
+  {
+    name: 'medication-editor-deferred-time',
+    scenarios: ['sample'],
+    steps: [...OPEN_EDITOR, ['button', 'Add a time']],
+  },
+  {
+    name: 'medication-editor-as-needed',
+    scenarios: ['empty'],
+    steps: [...OPEN_NEW_EDITOR, ['radio', 'As needed']],
+  },
+  {
+    name: 'medication-editor-invalid',
+    scenarios: ['empty'],
+    query: 'notifications=denied',
+    steps: [...OPEN_NEW_EDITOR, ['switch', 'Track supply'], ['button', 'Save']],
+  },
+  {
+    name: 'medication-delete-sheet',
+    scenarios: ['sample'],
+    steps: OPEN_DELETE_SHEET,
+  },
+  {
+    name: 'dose-log-sheet',
+    scenarios: FILLED_SCENARIOS,
+    steps: [...OPEN_MEDICATIONS, ['button', /Today 8:00 AM, Taken/]],
+  },
+  {
+    name: 'refill-sheet',
+    scenarios: FILLED_SCENARIOS,
+    steps: [...OPEN_MEDICATIONS, ['button', /^Refill /]],
+  },
+  {
+    name: 'dose-history',
+    scenarios: ALL_SCENARIOS,
+    steps: [...OPEN_MEDICATIONS, ['button', 'Dose history']],
+  },
+  {
+    name: 'appointment-summary',
+    scenarios: ALL_SCENARIOS,
+    steps: [...OPEN_MEDICATIONS, ['button', 'Appointment summary']],
+  },
+];
