@@ -71,7 +71,11 @@ const ListRow = ({
       ) : (
         <View className={BODY_CLASS}>{content}</View>
       )}
-      {trailingControl}
+      {trailingControl && (
+        <View className="max-w-full flex-row items-center gap-3 py-1.5">
+          {trailingControl}
+        </View>
+      )}
     </View>
   );
 };

@@ -38,7 +38,7 @@ const DetailLayout = ({
           role="heading"
           variant="navigationTitle"
           numberOfLines={2}
-          className="shrink grow basis-12 text-center"
+          className="min-w-0 shrink grow basis-12 text-center"
         >
           {title}
         </AppText>
