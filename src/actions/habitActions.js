@@ -47,7 +47,7 @@ export function setHabitChecked(runtime, habitId, date, isChecked) {
     return;
   }
   runTransaction(() => {
-    // A restored backup can hold `done: false` records, or several for one date.
+    // A restored backup can hold a `done: false` record for `date`.
     selectMonthChecks(stores, habitId, date)
       .filter(check => check.date === date)
       .forEach(stores.habitChecks.removeRecord);

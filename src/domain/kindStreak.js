@@ -13,7 +13,9 @@ export const GRACE_DAYS_PER_WINDOW = 2;
  */
 function listStreaks(countedDaysByMonth, maxCount) {
   const streaks = [];
-  const laterMisses = [];
+  // The two nearest misses after the day being visited.
+  let secondMiss = null;
+  let thirdMiss = null;
   let checkCount = 0;
   let checkCountAfterStreak = 0;
 
@@ -24,7 +26,6 @@ function listStreaks(countedDaysByMonth, maxCount) {
         checkCount += 1;
         continue;
       }
-      const thirdMiss = laterMisses[laterMisses.length - GRACE_DAYS_PER_WINDOW];
       if (thirdMiss && thirdMiss.dayNumber - dayNumber < GRACE_WINDOW_DAYS) {
         const count = checkCount - checkCountAfterStreak;
         streaks.push({ count, breakDayNumber: dayNumber });
@@ -33,7 +34,8 @@ function listStreaks(countedDaysByMonth, maxCount) {
         }
         checkCountAfterStreak = thirdMiss.laterCheckCount;
       }
-      laterMisses.push({ dayNumber, laterCheckCount: checkCount });
+      thirdMiss = secondMiss;
+      secondMiss = { dayNumber, laterCheckCount: checkCount };
     }
   }
   const count = checkCount - checkCountAfterStreak;

@@ -1,9 +1,9 @@
+import { formatKindStreak } from '../../src/screens/habits/habitText';
 import {
   selectHabitStatistics,
   selectKindStreak,
   selectRemainingGraceDayCount,
 } from '../../src/selectors/habitProgressSelectors';
-import { formatKindStreak } from '../../src/screens/habits/habitText';
 import { buildHabitCheck } from '../support/builders';
 import { setNow, toTimestamp } from '../support/clock';
 import {

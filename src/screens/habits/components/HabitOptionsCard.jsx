@@ -2,7 +2,6 @@ import { faBoxArchive } from '@fortawesome/free-solid-svg-icons/faBoxArchive';
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
-import { memo } from 'react';
 import { deleteHabit, setHabitState } from '../../../actions/habitActions';
 import ActionSheet from '../../../components/common/ActionSheet';
 import IconDisc from '../../../components/common/IconDisc';
@@ -80,4 +79,4 @@ const HabitOptionsCard = ({ habit, onEdit }) => {
   );
 };
 
-export default memo(HabitOptionsCard);
+export default HabitOptionsCard;
