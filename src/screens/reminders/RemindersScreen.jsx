@@ -28,7 +28,7 @@ const RemindersScreen = () => {
           hint={
             appLock
               ? 'While app lock is on, reminders show no names at all.'
-              : 'A medication name in a reminder can be read on your lock screen.'
+              : 'Medication names may be seen on your lock screen.'
           }
         >
           <Card>
