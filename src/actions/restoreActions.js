@@ -52,9 +52,6 @@ export async function restoreBackup(runtime, backup, onProgress) {
   } finally {
     removeLeftoverGenerations(runtime);
   }
-  // The data is replaced by now, so a notifier failure must not fail the restore.
-  await Promise.allSettled([
-    runtime.notificationScheduler.cancelAllNotifications(),
-    runtime.notificationScheduler.syncNotifications(),
-  ]);
+  await runtime.notificationScheduler.cancelAllNotifications();
+  await runtime.notificationScheduler.syncNotifications();
 }

@@ -37,8 +37,11 @@ export function useAppLock() {
     }
     isPromptOpen.current = true;
     isPromptDue.current = false;
-    setLastResult(await unlockApp(runtime));
-    isPromptOpen.current = false;
+    try {
+      setLastResult(await unlockApp(runtime));
+    } finally {
+      isPromptOpen.current = false;
+    }
     if (AppState.currentState === 'background') {
       suspendedAtMs.current = Date.now();
     }

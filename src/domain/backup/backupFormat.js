@@ -30,7 +30,7 @@ export const BACKUP_COLLECTION_NAMES = [
 const unvalidatedArraySchema = z.custom(Array.isArray).default([]);
 
 const envelopeSchema = z.object({
-  schemaVersion: z.literal(SCHEMA_VERSION),
+  schemaVersion: z.number().pipe(z.literal(SCHEMA_VERSION)),
   exportedAt: defaultToNull(timestampSchema),
   settings: settingsSchema.default({}),
   quarantinedValues: z

@@ -56,10 +56,7 @@ const RestoreScreen = () => {
   };
 
   return (
-    <DetailLayout
-      title="Restore from a file"
-      primaryAction={primaryActions[status]}
-    >
+    <DetailLayout title="Restore" primaryAction={primaryActions[status]}>
       <PageScrollView>
         {status === 'idle' && (
           <>

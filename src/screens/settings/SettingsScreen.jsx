@@ -21,7 +21,7 @@ const SettingsScreen = ({ navigation }) => (
         <SettingsRow
           icon={faShieldHalved}
           title="About and privacy"
-          value={APP_VERSION}
+          subtitle={`Version ${APP_VERSION}`}
           onPress={() => navigation.navigate(ROUTES.about)}
         />
       </Card>

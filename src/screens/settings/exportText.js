@@ -15,7 +15,7 @@ const TEXT_BY_STATUS = {
   shared: {
     title: 'Is your file saved?',
     message:
-      "Amble can't see where the file went, so it takes your word for it.",
+      "Amble can't see where the file went. Once you have saved or sent it, it counts as your latest export.",
   },
   failed: {
     title: "Let's try that again",

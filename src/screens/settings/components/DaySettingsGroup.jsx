@@ -12,7 +12,9 @@ import { ROUTES } from '../../../constants/routes';
 import { useRuntime } from '../../../context/RuntimeContext';
 import { useAction } from '../../../hooks/useAction';
 import { useLocale } from '../../../hooks/useLocale';
+import { useSelector } from '../../../hooks/useSelector';
 import { useSheet } from '../../../hooks/useSheet';
+import { selectNotificationPermission } from '../../../selectors/notificationStatusSelectors';
 import { formatDayEnd, formatQuietHours } from '../settingsText';
 import SettingsGroup from './SettingsGroup';
 import SettingsRow from './SettingsRow';
@@ -26,12 +28,8 @@ const APPEARANCE_OPTIONS = [
 
 const DaySettingsGroup = () => {
   const navigation = useNavigation();
-  const { stores } = useRuntime();
-  const settings = useStore(stores.settings);
-  const permission = useStore(
-    stores.notificationStatus,
-    state => state.permission,
-  );
+  const settings = useStore(useRuntime().stores.settings);
+  const permission = useSelector(selectNotificationPermission);
   const locale = useLocale();
   const openSheet = useSheet();
   const saveSettings = useAction(updateSettings);

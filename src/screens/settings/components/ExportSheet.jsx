@@ -12,7 +12,7 @@ import { EXPORT_PROGRESS_LABEL, getExportText } from '../exportText';
 const ExportSheet = ({ onClose }) => {
   const backupExport = useBackupExport();
   const { status, progress, exportedAt, startExport } = backupExport;
-  const saveExportTime = useAction(confirmExport, 'Backup noted');
+  const saveExportTime = useAction(confirmExport, 'Marked as exported');
 
   const handleConfirm = () => {
     if (saveExportTime(exportedAt)) {
