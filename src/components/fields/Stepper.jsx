@@ -6,9 +6,9 @@ import Control from '../common/Control';
 import Icon from '../common/Icon';
 
 const DISC_CLASSES = { compact: 'h-9 w-9', large: 'h-12 w-12' };
-const VALUE_CLASSES = { compact: 'min-w-14', large: 'min-w-36' };
-const VALUE_VARIANTS = { compact: 'figure', large: 'display' };
-const UNIT_VARIANTS = { compact: 'cellRegular', large: 'body' };
+const VALUE_CLASSES = { compact: 'min-w-14', large: 'min-w-36 px-1' };
+const VALUE_VARIANTS = { compact: 'heading', large: 'display' };
+const UNIT_VARIANTS = { compact: 'secondary', large: 'body' };
 const ICON_SIZES = { compact: 14, large: 18 };
 
 /** Edits a number from `min` to `max`. `label` is not shown. `size` is 'compact' or 'large'. */
@@ -49,7 +49,7 @@ const Stepper = ({
       {renderButton('Decrease', faMinus, Math.max(value - step, min))}
       <AppText
         variant={VALUE_VARIANTS[size]}
-        className={`px-1 text-center ${VALUE_CLASSES[size]}`}
+        className={`text-center ${VALUE_CLASSES[size]}`}
       >
         {value}
         {unit ? (

@@ -62,9 +62,12 @@ const FocusSessionRow = ({ record: session, isDateVisible }) => {
         isDateVisible ? dateTimeText : timeText,
         isStopped && 'Stopped',
       )}
-      titleLineCount={2}
       leading={<IconDisc icon={isStopped ? faHourglassHalf : faHourglassEnd} />}
-      trailing={<AppText variant="figure">{durationText}</AppText>}
+      trailing={
+        <AppText variant="bodyBold" className="max-w-16 text-right">
+          {durationText}
+        </AppText>
+      }
       trailingLabel={durationText}
       onPress={handlePress}
     />
