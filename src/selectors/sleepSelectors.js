@@ -27,9 +27,11 @@ export function selectSleepLog({ sleepLogs }, date) {
   return readDateRange(sleepLogs, date, date)[0];
 }
 
-/** Returns form values for last night: its own log's, or else those of the latest log. */
-export function selectLastNightFormValues(stores) {
-  const date = stores.clock.getValue('calendarDate');
+/** Returns form values for the wake `date`: its own log's, or else those of the latest log. */
+export function selectSleepFormValues(
+  stores,
+  date = stores.clock.getValue('calendarDate'),
+) {
   const log = selectSleepLog(stores, date) ?? selectLatestSleepLog(stores);
   return { ...(log ? getSleepFormValues(log) : DEFAULT_FORM_VALUES), date };
 }

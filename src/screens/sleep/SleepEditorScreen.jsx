@@ -5,14 +5,14 @@ import { sleepFormSchema } from '../../domain/schemas/sleepLogSchema';
 import { getSleepFormValues } from '../../domain/sleepTimes';
 import { useAction } from '../../hooks/useAction';
 import { useEditorForm } from '../../hooks/useEditorForm';
-import { selectLastNightFormValues } from '../../selectors/sleepSelectors';
+import { selectSleepFormValues } from '../../selectors/sleepSelectors';
 import SleepFormCard from './components/SleepFormCard';
 
 function selectInitialValues(stores, logId) {
   const log = stores.sleepLogs.findById(logId);
   return log
     ? { id: log.id, ...getSleepFormValues(log) }
-    : selectLastNightFormValues(stores);
+    : selectSleepFormValues(stores);
 }
 
 const SleepEditorScreen = ({ route }) => {

@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import Caption from '../../../components/common/Caption';
 import Card from '../../../components/common/Card';
-import IconDisc from '../../../components/common/IconDisc';
+import Icon from '../../../components/common/Icon';
+import { TINT_CLASSES } from '../../../constants/tones';
 
 /** Half a row wide, or a whole row when large text needs it. */
 const MetricTile = ({ definition: { icon, tileLabel, chart }, average }) => {
@@ -13,10 +14,12 @@ const MetricTile = ({ definition: { icon, tileLabel, chart }, average }) => {
         accessible
         role="group"
         aria-label={`${tileLabel}, ${valueText ?? 'no data'}`}
-        className="grow gap-1.5 px-3 py-3.5"
+        className="grow gap-1.5 py-3.5 pl-3 pr-1"
       >
         <View className="flex-row items-center gap-1.5">
-          <IconDisc icon={icon} tone={chart.tone} size="small" />
+          <View className={`rounded-full p-1.5 ${TINT_CLASSES[chart.tone]}`}>
+            <Icon icon={icon} color={chart.tone} size={14} />
+          </View>
           <Caption className="shrink">{tileLabel}</Caption>
         </View>
         <AppText

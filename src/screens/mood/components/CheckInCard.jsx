@@ -31,7 +31,7 @@ const CheckInCard = () => {
         <View key={entry.id} className="gap-3 pb-2">
           <View className="-mb-2 flex-row items-center gap-3">
             <Caption role="status" className="flex-1">
-              {isRecent
+              {isRecent && !checkIn.noteField.error
                 ? 'Saved. Add more if you like.'
                 : joinDetails(
                     MOOD_LABELS[entry.score],

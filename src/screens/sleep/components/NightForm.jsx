@@ -7,27 +7,25 @@ import { useDiscardConfirmation } from '../../../components/layout/useDiscardCon
 import { sleepFormSchema } from '../../../domain/schemas/sleepLogSchema';
 import { useEditorForm } from '../../../hooks/useEditorForm';
 import { useSelector } from '../../../hooks/useSelector';
-import {
-  selectLastNightFormValues,
-  selectSleepLog,
-} from '../../../selectors/sleepSelectors';
+import { selectSleepLog } from '../../../selectors/sleepSelectors';
 import SleepFormCard from './SleepFormCard';
 
-/** Starts on last night, and returns to it after an earlier night is saved. */
-const LastNightForm = () => {
+/** Logs a night without leaving the screen, then calls `onSaved(date)`. */
+const NightForm = ({ initialValues, onSaved }) => {
   const form = useEditorForm({
     schema: sleepFormSchema,
-    getInitialValues: selectLastNightFormValues,
+    getInitialValues: () => initialValues,
     action: saveSleepLog,
     successMessage: 'Sleep saved',
   });
-  const savedLog = useSelector(selectSleepLog, form.initialValues.date);
+  const savedLog = useSelector(selectSleepLog, initialValues.date);
 
   useDiscardConfirmation(form.hasUnsavedChanges);
 
   const handleSave = () => {
     if (form.submitForm()) {
       form.resetForm();
+      onSaved(form.values.date);
     }
   };
 
@@ -47,4 +45,4 @@ const LastNightForm = () => {
   );
 };
 
-export default LastNightForm;
+export default NightForm;
