@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   NestedReorderableList,
@@ -7,14 +7,16 @@ import {
 } from 'react-native-reorderable-list';
 import AddRowButton from '../../../components/common/AddRowButton';
 import Card from '../../../components/common/Card';
-import Divider from '../../../components/common/Divider';
 import Field from '../../../components/fields/Field';
 import StepInputRow from '../../../components/fields/StepInputRow';
 import { createStepValues } from '../../../domain/routineEditing';
+import ReorderableRow from './ReorderableRow';
 import StepDragHandle from './StepDragHandle';
 
 // Outside the column of handles, a pan scrolls the page or selects text.
 const HANDLE_COLUMN_HIT_SLOP = { left: 0, width: 54 };
+// The tint marks the dragged row, in place of the default fade and scale.
+const CELL_ANIMATIONS = { opacity: 1, transform: [] };
 
 /** Edits a list of `{ id, text }`. It needs a `ReorderScrollView` above it. */
 const RoutineStepsField = ({ value: steps, onChange, error }) => {
@@ -34,25 +36,22 @@ const RoutineStepsField = ({ value: steps, onChange, error }) => {
   };
 
   const renderStep = ({ item: step, index }) => (
-    <>
-      <View className="rounded-card bg-surface py-0.5">
-        <StepInputRow
-          index={index}
-          value={step.text}
-          onChange={text => renameStep(step.id, text)}
-          onRemove={() => onChange(steps.filter(other => other !== step))}
-          leadingControl={
-            <StepDragHandle
-              text={step.text}
-              index={index}
-              stepCount={steps.length}
-              onMove={to => handleReorder({ from: index, to })}
-            />
-          }
-        />
-      </View>
-      <Divider />
-    </>
+    <ReorderableRow>
+      <StepInputRow
+        index={index}
+        value={step.text}
+        onChange={text => renameStep(step.id, text)}
+        onRemove={() => onChange(steps.filter(other => other !== step))}
+        leadingControl={
+          <StepDragHandle
+            text={step.text}
+            index={index}
+            stepCount={steps.length}
+            onMove={to => handleReorder({ from: index, to })}
+          />
+        }
+      />
+    </ReorderableRow>
   );
 
   return (
@@ -68,6 +67,8 @@ const RoutineStepsField = ({ value: steps, onChange, error }) => {
           renderItem={renderStep}
           onReorder={handleReorder}
           panGesture={panGesture}
+          cellAnimations={CELL_ANIMATIONS}
+          shouldUpdateActiveItem
           scrollEnabled={false}
           initialNumToRender={steps.length}
           keyboardShouldPersistTaps="handled"
