@@ -70,16 +70,24 @@ async function listNotifications() {
     .map(parseNativeNotification);
 }
 
-/** Returns `{ type, notification, actionId }`, or null for an event that the app ignores. */
-function parseEvent(nativeType, { notification, pressAction }) {
+/**
+ * Returns `{ type, notification }`, plus `actionId` and `opensApp` for a button,
+ * or null for an event that the app ignores.
+ */
+function parseEvent(nativeType, detail) {
   const type = EVENT_TYPE_NAMES[nativeType];
-  if (!type || !isAppNotification(notification)) {
+  if (!type || !isAppNotification(detail.notification)) {
     return null;
+  }
+  const notification = parseNativeNotification(detail.notification);
+  if (type !== 'action') {
+    return { type, notification };
   }
   return {
     type,
-    notification: parseNativeNotification(notification),
-    actionId: type === 'action' ? pressAction.id : null,
+    notification,
+    actionId: detail.pressAction.id,
+    opensApp: Platform.OS === 'ios' || notification.requiresUnlock,
   };
 }
 

@@ -20,9 +20,16 @@ export function createFakeNotifier({
   }
 
   /** A press removes the notification from the display, as both platforms do. */
-  function createPressEvent(notification, actionId = null) {
+  function createPressEvent(notification, actionId) {
     notifications.delete(notification.id);
-    return { type: actionId ? 'action' : 'press', notification, actionId };
+    return actionId
+      ? {
+          type: 'action',
+          notification,
+          actionId,
+          opensApp: notification.requiresUnlock,
+        }
+      : { type: 'press', notification };
   }
 
   return {
@@ -77,6 +84,6 @@ export function createFakeNotifier({
     },
     /** Sends the event with which Android wakes the app when it displays `notification`. */
     reportDelivery: notification =>
-      onEvent({ type: 'delivered', notification, actionId: null }),
+      onEvent({ type: 'delivered', notification }),
   };
 }

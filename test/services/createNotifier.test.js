@@ -117,6 +117,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
           {
             type: 'action',
             actionId: 'taken',
+            opensApp: platform === 'ios',
             notification: context.notification,
           },
         ],
@@ -140,26 +141,21 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 
   test.each([
-    [undefined, null],
-    [{ id: 'default' }, null],
-    [{ id: 'done' }, 'done'],
-  ])(
-    'a launch with pressAction %j has actionId %s',
-    async (pressAction, actionId) => {
-      const { notifier, nativeModule, payload } = await scheduleOn(
-        platform,
-        'task',
-      );
-      nativeModule.getInitialNotification.mockResolvedValue({
-        notification: payload,
-        pressAction,
-      });
+    [undefined, 'press'],
+    [{ id: 'default' }, 'press'],
+    [{ id: 'done' }, 'action'],
+  ])('a launch with pressAction %j has type %s', async (pressAction, type) => {
+    const { notifier, nativeModule, payload } = await scheduleOn(
+      platform,
+      'task',
+    );
+    nativeModule.getInitialNotification.mockResolvedValue({
+      notification: payload,
+      pressAction,
+    });
 
-      await expect(notifier.getLaunchEvent()).resolves.toMatchObject({
-        actionId,
-      });
-    },
-  );
+    await expect(notifier.getLaunchEvent()).resolves.toMatchObject({ type });
+  });
 });
 
 describe('Android payloads', () => {

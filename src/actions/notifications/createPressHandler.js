@@ -1,11 +1,19 @@
 import { SAVE_ERROR_MESSAGE } from '../../constants/messages';
+import { SNOOZE_MINUTES } from '../../constants/notifications';
 import { UNSAVED_ANSWER_TEXT } from '../../domain/notifications/notificationText';
 import { selectNotificationRoute } from '../../selectors/notificationRouteSelectors';
 import { createPressLog } from '../../stores/createPressLog';
 import { answerNotification, planMessage } from './reminderActions';
 
+const CONFIRMATION_MESSAGES = {
+  done: 'Marked as done',
+  taken: 'Logged as taken',
+  skipped: 'Logged as skipped',
+  snooze: `Reminder set for ${SNOOZE_MINUTES} minutes from now`,
+};
+
 /**
- * Returns `handlePress({ notification, actionId })`, where a null `actionId` is a plain tap.
+ * Returns `handlePress(event)`, where an event without `actionId` is a plain tap.
  * Each notification is handled once, and not before the app is unlocked.
  */
 export function createPressHandler(runtime) {
@@ -13,9 +21,12 @@ export function createPressHandler(runtime) {
   const pressLog = createPressLog(runtime.database);
   const deferredEvents = [];
 
-  function saveAnswer(notification, actionId) {
+  function saveAnswer({ notification, actionId, opensApp }) {
     try {
       answerNotification(runtime, notification, actionId);
+      if (opensApp) {
+        stores.toast.showToast(CONFIRMATION_MESSAGES[actionId]);
+      }
     } catch {
       // The app may not be on screen, so a toast alone could go unseen.
       stores.toast.showToast(SAVE_ERROR_MESSAGE);
@@ -33,7 +44,7 @@ export function createPressHandler(runtime) {
       return;
     }
     if (actionId) {
-      saveAnswer(notification, actionId);
+      saveAnswer(event);
     } else {
       stores.notificationStatus.setState({
         pendingRoute: selectNotificationRoute(stores, notification),

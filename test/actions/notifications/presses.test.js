@@ -104,6 +104,21 @@ test('an action waits for the unlock', async () => {
   expect(stores.habitChecks.getAll()).toHaveLength(1);
 });
 
+test.each([
+  ['opens the app shows a confirmation', true, 'Logged as taken'],
+  ['runs in the background leaves no toast for later', false, undefined],
+])('an action that %s', async (_, appLock, expectedMessage) => {
+  const { stores, notifier } = await createSyncedRuntime({
+    settings: { appLock },
+    medications,
+  });
+  stores.lock.setState({ isLocked: false });
+
+  await pressDisplayedNotification(notifier, '2027-03-02T12:01', 'taken');
+
+  expect(stores.toast.getValue('toast')?.message).toBe(expectedMessage);
+});
+
 test('an answer that cannot be saved is reported in a notification', async () => {
   const { runtime, notifier } = await createSyncedRuntime({ medications });
   runtime.services.storage.failWrites();
