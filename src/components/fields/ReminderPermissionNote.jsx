@@ -9,8 +9,8 @@ const ReminderPermissionNote = ({ permission }) => {
     useRuntime().notificationScheduler;
   const isDenied = permission === 'denied';
   return (
-    <View className="mx-4 mb-3 flex-row flex-wrap items-center justify-between gap-x-3 rounded-field bg-surface-alt px-3">
-      <Caption className="py-1">Notifications are off</Caption>
+    <View className="mx-4 mb-3 flex-row flex-wrap items-center justify-between gap-x-3 rounded-field bg-surface-alt px-2">
+      <Caption className="p-1">Notifications are off</Caption>
       <Button
         variant="text"
         label={isDenied ? 'Open settings' : 'Turn on'}
