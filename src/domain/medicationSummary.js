@@ -48,7 +48,7 @@ export function listMedicationChanges(medication, dates) {
     const descriptions = [
       date === creationDate && 'Added to Amble',
       current.dosage !== previous.dosage &&
-        `${previous.dosage || 'No dosage'} to ${current.dosage || 'no dosage'}`,
+        `Changed from ${previous.dosage || 'no dosage'} to ${current.dosage || 'no dosage'}`,
       current.active !== previous.active &&
         (current.active ? 'Resumed' : 'Paused'),
     ];

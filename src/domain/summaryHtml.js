@@ -7,7 +7,7 @@ const { accent, foreground, foregroundMuted, outline, teal } = PALETTES.light;
 // Borders and text only: a printer may omit background colours.
 const STYLE_SHEET = `
 @page { margin: 16mm; }
-body { margin: 0; color: ${foreground}; font: 10pt/1.4 -apple-system, Roboto, Arial, sans-serif; overflow-wrap: anywhere; }
+body { margin: 0 2pt; color: ${foreground}; font: 10pt/1.4 -apple-system, Roboto, Arial, sans-serif; overflow-wrap: anywhere; }
 h1, h2, h3, p, dl, dd { margin: 0; }
 header { padding-bottom: 8pt; border-bottom: 2pt solid ${accent}; }
 h1 { font-size: 20pt; }

@@ -54,7 +54,7 @@ test('the PDF escapes the name and every dosage', async () => {
   );
 
   expect(html).toContain('<h3>&lt;b&gt;&amp;&quot;</h3>');
-  expect(html).toContain('Feb 21: &lt;u&gt;5 to &lt;i&gt;10');
+  expect(html).toContain('Feb 21: Changed from &lt;u&gt;5 to &lt;i&gt;10');
   expect(html).not.toMatch(/<[biu]>/);
 });
 

@@ -19,7 +19,7 @@ async function openEditor({ medication, logs, settings } = {}) {
     settings,
   });
   await openTrackArea('Meds');
-  await pressButton(/^Methylphenidate, 10 mg/);
+  await pressButton(/^Methylphenidate,.* 10 mg$/);
   return runtime;
 }
 
@@ -77,7 +77,7 @@ test('the editor says that the new time of a taken dose starts tomorrow', async 
 test('Today offers no dose after the time of the taken one changes', async () => {
   await renderApp(buildMedicationData({}, [{}]));
   await pressButton("This week's doses");
-  await pressButton(/^Methylphenidate, 10 mg/);
+  await pressButton(/^Methylphenidate,.* 10 mg$/);
 
   await pickTime(/^Dose 1 time/, '11:00');
   await pressButton('Save');

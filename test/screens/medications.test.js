@@ -82,7 +82,7 @@ describe('the week grid', () => {
     await pressButton('Methylphenidate, Yesterday 8:00 AM, Not logged');
 
     expect(
-      screen.getByText('10 mg · Last taken yesterday at 8:00 AM'),
+      screen.getByText('Last taken yesterday at 8:00 AM · 10 mg'),
     ).toBeOnTheScreen();
   });
 
@@ -178,7 +178,7 @@ test('one press logs an as-needed dose', async () => {
 
   await pressButton('Log Methylphenidate');
 
-  expect(screen.getByText('10 mg · Last taken at 10:00 AM')).toBeOnTheScreen();
+  expect(screen.getByText('Last taken at 10:00 AM · 10 mg')).toBeOnTheScreen();
 });
 
 test('Resume makes a paused medication due again', async () => {

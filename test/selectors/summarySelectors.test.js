@@ -42,7 +42,11 @@ test('dosage changes and pauses are listed with their dates', () => {
   expect(getMedicationSummary({ scheduleHistory }).details).toEqual([
     {
       label: 'Changes',
-      lines: ['Feb 1: 5 mg to 10 mg', 'Feb 10: Paused', 'Feb 15: Resumed'],
+      lines: [
+        'Feb 1: Changed from 5 mg to 10 mg',
+        'Feb 10: Paused',
+        'Feb 15: Resumed',
+      ],
     },
   ]);
 });

@@ -53,7 +53,7 @@ const MedicationsScreen = () => {
             icon={faCapsules}
             tone="teal"
             title="Did I take it?"
-            message="Log a dose in one tap, and see your week at a glance."
+            message="Log a dose in one tap and always know."
             action={{ label: 'Add a medication', onPress: handleAdd }}
           />
         )}

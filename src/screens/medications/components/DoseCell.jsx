@@ -5,6 +5,7 @@ import { useDoseControl } from '../../../hooks/useDoseControl';
 import { useLocale } from '../../../hooks/useLocale';
 import { useSheet } from '../../../hooks/useSheet';
 import { formatRelativeDate, formatTime } from '../../../utils/dateFormat';
+import { joinLabels } from '../../../utils/textFormat';
 import { getDoseStatusOption } from '../doseStatusOptions';
 import { formatLogStatus } from '../medicationText';
 import DoseLogSheet from './DoseLogSheet';
@@ -15,11 +16,11 @@ const DoseCell = ({ medication, date, time, log }) => {
   const openSheet = useSheet();
   const isTakenNow = date === calendarDate;
   const controlProps = useDoseControl({ medication, date, time, isTakenNow });
-  const label = [
+  const label = joinLabels(
     medication.name,
     `${formatRelativeDate(date, calendarDate)} ${formatTime(time, locale)}`,
     log ? formatLogStatus(log, calendarDate, locale) : 'Not logged',
-  ].join(', ');
+  );
 
   if (!log) {
     return <DayCell label={label} variant="outlined" {...controlProps} />;

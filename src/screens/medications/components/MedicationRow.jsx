@@ -33,8 +33,8 @@ const MedicationRow = ({ medication }) => {
     <ListRow
       title={name}
       subtitle={joinDetails(
-        dosage,
         lastTakenAt && formatLastTaken(lastTakenAt, calendarDate, locale),
+        dosage,
       )}
       leading={<MedicationIcon medication={medication} />}
       onPress={() =>

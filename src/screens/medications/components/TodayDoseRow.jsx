@@ -30,6 +30,8 @@ const TodayDoseRow = ({ medication, date, time, dosage, log, onPress }) => {
   return (
     <ListRow
       title={title}
+      // The dosage ends the title, so it is never truncated.
+      titleLineCount={0}
       subtitle={details}
       leading={<MedicationIcon medication={medication} />}
       onPress={onPress}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import AppText from '../../../components/common/AppText';
 import Caption from '../../../components/common/Caption';
 import WeekdayHeader from '../../../components/common/WeekdayHeader';
 import { useLocale } from '../../../hooks/useLocale';
@@ -30,7 +31,16 @@ const WeekGrid = ({ medication }) => {
   }
   return (
     <View className="gap-1 px-3 pb-3.5">
-      <WeekdayHeader weekdays={dates.map(getWeekday)} />
+      <View aria-hidden className="flex-row">
+        <View className="flex-[6]">
+          <WeekdayHeader weekdays={dates.slice(0, -1).map(getWeekday)} />
+        </View>
+        <View className="flex-1 items-center">
+          <AppText variant="cell" color="teal" className="w-12 text-center">
+            Today
+          </AppText>
+        </View>
+      </View>
       {rows.map(({ time, slots }) => (
         <View key={time}>
           <Caption variant="captionBold" className="px-1.5">

@@ -6,6 +6,7 @@ import AppText from '../../../components/common/AppText';
 import Caption from '../../../components/common/Caption';
 import Icon from '../../../components/common/Icon';
 import { SUMMARY_TEXT } from '../../../constants/summaryText';
+import { joinLabels } from '../../../utils/textFormat';
 
 const COLUMN_ICONS = {
   Mood: { icon: faFaceSmile, color: 'violet' },
@@ -23,7 +24,7 @@ const WeekSummaryRow = ({ label, values }) => {
     <View
       accessible
       role="group"
-      aria-label={[label, ...valueLabels].join(', ')}
+      aria-label={joinLabels(label, ...valueLabels)}
       className="gap-1.5 px-4 py-3"
     >
       <AppText variant="label">{label}</AppText>
