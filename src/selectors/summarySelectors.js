@@ -1,5 +1,6 @@
 // The summary holds display text, so the screen and the PDF show the same content.
 import { calculateAdherence } from '../domain/adherence';
+import { formatRating, omitGaps } from '../domain/dailyValues';
 import { isAsNeeded } from '../domain/doseSlots';
 import {
   countAsNeededUse,
@@ -97,7 +98,7 @@ function selectMedicationSummary(stores, medication, dates) {
 
 /** Returns `formatValues` of the non-null `dailyValues`, or null when there is none. */
 function formatWeekValue(dailyValues, formatValues) {
-  const values = dailyValues.filter(value => value !== null);
+  const values = omitGaps(dailyValues);
   return values.length > 0 ? formatValues(values) : null;
 }
 
@@ -110,7 +111,7 @@ function selectWeekSummary(stores, dates) {
     label: `${startText} to ${endText}`,
     values: [
       formatWeekValue(selectDailyMood(stores, dates), scores =>
-        calculateMean(scores).toFixed(1),
+        formatRating(calculateMean(scores)),
       ),
       formatWeekValue(selectDailySleepMinutes(stores, dates), minutes =>
         formatDuration(calculateMean(minutes)),

@@ -2,6 +2,7 @@ import { isTaken } from '../../domain/doseSlots';
 import {
   formatInstantTime,
   formatRelativeDate,
+  formatRelativeDateInSentence,
   formatShortDate,
   formatTime,
   formatTimeAgo,
@@ -18,21 +19,13 @@ export function getMedicationName(medication) {
   return medication?.name ?? 'removed med';
 }
 
-/** Returns `formatRelativeDate` for use inside a sentence: "yesterday", "Monday". */
-function formatInlineDate(date, calendarDate) {
-  const text = formatRelativeDate(date, calendarDate);
-  return Math.abs(countDaysBetween(date, calendarDate)) <= 1
-    ? text.toLowerCase()
-    : text;
-}
-
 /** Returns "at 8:04 AM" when `takenAt` is on `impliedDate`, otherwise "yesterday at 8:04 AM". */
 function formatTakenAt(takenAt, impliedDate, calendarDate, locale) {
   const date = getCalendarDate(takenAt);
   const timeText = `at ${formatInstantTime(takenAt, locale)}`;
   return date === impliedDate
     ? timeText
-    : `${formatInlineDate(date, calendarDate)} ${timeText}`;
+    : `${formatRelativeDateInSentence(date, calendarDate)} ${timeText}`;
 }
 
 /** Returns "Last taken at 8:04 AM". A dose from before yesterday has only its day. */
@@ -81,7 +74,7 @@ export function formatDoseDetails({ date, time, log }, nowMs, locale) {
 export function formatDeferredNote(slots, calendarDate, locale) {
   const clauses = slots.map(
     ({ date, time }) =>
-      `${formatTime(time, locale)} starts ${formatInlineDate(date, calendarDate)}`,
+      `${formatTime(time, locale)} starts ${formatRelativeDateInSentence(date, calendarDate)}`,
   );
   return `A dose is already logged, so ${clauses.join(' and ')}.`;
 }
