@@ -70,7 +70,7 @@ test('after a relaunch, a row on Today returns to a paused timer', async () => {
   await pressButton('Pause');
   await restartApp(runtime, '2027-03-03T08:00');
 
-  await pressButton('Focus timer, Paused');
+  await pressButton('Focus timer, Paused · 15 minutes left');
 
   expect(screen.getByRole('timer')).toHaveTextContent('15:00');
 });
@@ -83,7 +83,7 @@ test.each(['Today', 'Focus'])(
     await openTab(tabName);
     setNow('2027-03-02T10:05');
 
-    await pressButton('Focus timer, Ends at 10:25 AM');
+    await pressButton('Focus timer, 25 minutes left');
 
     expect(screen.getByRole('timer')).toHaveTextContent('20:00');
   },

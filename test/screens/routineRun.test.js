@@ -38,7 +38,7 @@ test('Today shows the progress and the next step after a check', async () => {
 
   expect(
     screen.getByRole('button', {
-      name: 'Morning routine, Next: Open the curtains, 1 of 3 steps',
+      name: 'Morning routine, Next: Open the curtains, 1/3 steps',
     }),
   ).toBeOnTheScreen();
 });

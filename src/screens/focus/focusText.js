@@ -7,7 +7,7 @@ export function formatCountdown(seconds) {
 }
 
 /** Returns "19 minutes left". It changes once a minute, so screen readers stay quiet. */
-export function formatCountdownLabel(seconds) {
+export function formatMinutesLeft(seconds) {
   return `${formatCount(Math.ceil(seconds / 60), 'minute')} left`;
 }
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/common/AppText';
 import { useRemainingSeconds } from '../../../hooks/useRemainingSeconds';
-import { formatCountdown, formatCountdownLabel } from '../focusText';
+import { formatCountdown, formatMinutesLeft } from '../focusText';
 import TimerRing from './TimerRing';
 
 const FOCUS_RING_PROPS = { color: 'accentSoft', opacity: 1 };
@@ -18,7 +18,7 @@ const TimerClock = ({ timer, isBreak }) => {
     <View
       accessible
       role="timer"
-      aria-label={`${isBreak ? 'Break' : 'Focus'}, ${formatCountdownLabel(seconds)}`}
+      aria-label={`${isBreak ? 'Break' : 'Focus'}, ${formatMinutesLeft(seconds)}`}
       className="aspect-square w-full max-w-[300px] items-center justify-center"
     >
       <View className="absolute inset-0">

@@ -26,7 +26,7 @@ function getProgressProps(progress, scheduleText) {
   return {
     subtitle: `Next: ${nextStep.text}`,
     trailing: <StepProgressRing progress={progress} />,
-    trailingLabel: `${checkedCount} of ${stepCountText}`,
+    trailingLabel: `${checkedCount}/${stepCountText}`,
   };
 }
 
