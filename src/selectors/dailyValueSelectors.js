@@ -1,11 +1,10 @@
 // Each selector takes ascending `dates` and returns one value per date,
 // null where the date has no record.
 import { getSleepMinutes } from '../domain/sleepTimes';
+import { hasTimerEnded } from '../domain/timer';
 import { groupBy } from '../utils/arrays';
 import { calculateMean, calculateSum } from '../utils/statistics';
 import { readDateRange } from './collectionSelectors';
-
-const ENDED_SESSION_STATES = ['completed', 'stopped'];
 
 /** Returns one list of records for each of the ascending `dates`. */
 export function readDailyRecords(collection, dates) {
@@ -31,7 +30,7 @@ export function selectDailySleepMinutes({ sleepLogs }, dates) {
 export function selectDailyFocusMinutes({ focusSessions }, dates) {
   return readDailyRecords(focusSessions, dates).map(sessions => {
     const minutes = sessions
-      .filter(session => ENDED_SESSION_STATES.includes(session.state))
+      .filter(hasTimerEnded)
       .map(session => session.actualMin);
     return minutes.length === 0 ? null : calculateSum(minutes);
   });

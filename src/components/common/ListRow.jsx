@@ -1,13 +1,11 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { joinLabels } from '../../utils/textFormat';
 import AppText from './AppText';
 import Caption from './Caption';
 import Control from './Control';
 import Icon from './Icon';
-
-const BODY_CLASS =
-  'min-h-14 shrink grow basis-36 flex-row items-center gap-3 py-2.5';
 
 /**
  * A row of a card. `leading` and `trailing` are decorations inside the pressable
@@ -29,6 +27,8 @@ const ListRow = ({
   hasChevron = Boolean(onPress) && !trailing && !trailingControl,
   ...controlProps
 }) => {
+  // With large text, a wide trailing control wraps below the body.
+  const bodyClassName = `min-h-14 min-w-0 shrink grow flex-row items-center gap-3 py-2.5 ${useIsLargeText() ? 'basis-44' : 'basis-24'}`;
   const content = (
     <>
       {leading}
@@ -63,13 +63,13 @@ const ListRow = ({
         <Control
           label={joinLabels(title, subtitle, value, trailingLabel)}
           onPress={onPress}
-          className={BODY_CLASS}
+          className={bodyClassName}
           {...controlProps}
         >
           {content}
         </Control>
       ) : (
-        <View className={BODY_CLASS}>{content}</View>
+        <View className={bodyClassName}>{content}</View>
       )}
       {trailingControl && (
         <View className="max-w-full flex-row items-center gap-3 py-1.5">

@@ -1,16 +1,13 @@
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
-import Button from '../../../components/common/Button';
-import DateSheet from '../../../components/common/DateSheet';
 import IconDisc from '../../../components/common/IconDisc';
 import ListRow from '../../../components/common/ListRow';
 import RowGroup from '../../../components/common/RowGroup';
+import DateButton from '../../../components/fields/DateButton';
 import Field from '../../../components/fields/Field';
 import ReminderSwitchRow from '../../../components/fields/ReminderSwitchRow';
 import ReminderTimeRow from '../../../components/fields/ReminderTimeRow';
 import { getDefaultReminderAt } from '../../../domain/taskEditing';
-import { useCalendarDate, useNowMs } from '../../../hooks/useClock';
-import { useSheet } from '../../../hooks/useSheet';
-import { formatShortDate } from '../../../utils/dateFormat';
+import { useNowMs } from '../../../hooks/useClock';
 import {
   getCalendarDate,
   getInstantMs,
@@ -21,22 +18,12 @@ import {
 /** Edits a one-off reminder: a timestamp, or null for none. */
 const TaskReminderField = ({ value, onChange, error, dueDate }) => {
   const nowMs = useNowMs();
-  const calendarDate = useCalendarDate();
-  const openSheet = useSheet();
   const date = value && getCalendarDate(value);
   const time = value && getLocalTime(value);
-  const dateText = value && formatShortDate(date, calendarDate);
   const hasPassed = value !== null && Date.parse(value) <= nowMs;
 
   const changeReminder = (newDate, newTime) =>
     onChange(getTimestamp(getInstantMs(newDate, newTime)));
-
-  const handleDatePress = () =>
-    openSheet(DateSheet, {
-      title: 'Reminder date',
-      value: date,
-      onChange: newDate => changeReminder(newDate, time),
-    });
 
   return (
     <Field
@@ -57,12 +44,10 @@ const TaskReminderField = ({ value, onChange, error, dueDate }) => {
             title="Day"
             leading={<IconDisc icon={faCalendarDay} size="small" />}
             trailingControl={
-              <Button
-                variant="secondary"
-                size="small"
-                label={dateText}
-                accessibleName={`Reminder date, ${dateText}`}
-                onPress={handleDatePress}
+              <DateButton
+                label="Reminder date"
+                value={date}
+                onChange={newDate => changeReminder(newDate, time)}
               />
             }
           />
