@@ -1,16 +1,17 @@
-import { sortBy } from '../utils/arrays';
+import { sortBy, takeSmallest } from '../utils/arrays';
 
 const UNDATED_SORT_KEY = '9999-12-31';
 const ENERGY_RANKS = { low: 1, medium: 2, high: 3 };
 const MAX_SUGGESTION_COUNT = 5;
 
+const SORT_KEY_GETTERS = [
+  task => task.dueDate ?? UNDATED_SORT_KEY,
+  task => task.createdAt,
+];
+
 /** Sorts by due date, undated last, then by creation time. */
 export function sortTasks(tasks) {
-  return sortBy(
-    tasks,
-    task => task.dueDate ?? UNDATED_SORT_KEY,
-    task => task.createdAt,
-  );
+  return sortBy(tasks, ...SORT_KEY_GETTERS);
 }
 
 /** Returns 'earlier', 'today', 'upcoming' or 'undated'. */
@@ -45,7 +46,11 @@ export function suggestTasks(openTasks, energy, today) {
       !fitsEnergy(task, energy),
   );
   return {
-    tasks: sortTasks(fittingTasks).slice(0, MAX_SUGGESTION_COUNT),
+    tasks: takeSmallest(
+      fittingTasks,
+      MAX_SUGGESTION_COUNT,
+      ...SORT_KEY_GETTERS,
+    ),
     excludedDueCount: excludedDueTasks.length,
   };
 }

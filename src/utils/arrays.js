@@ -1,25 +1,32 @@
-function compareValues(left, right) {
-  if (left === right) {
-    return 0;
-  }
-  return left < right ? -1 : 1;
-}
-
-/**
- * Returns a stable ascending copy of `items`. Later `keyGetters` break ties.
- * Keys are compared with `<`, which is far faster than `localeCompare` on Hermes.
- */
-export function sortBy(items, ...keyGetters) {
-  return [...items].sort((left, right) => {
+/** Keys are compared with `<`, which is far faster than `localeCompare` on Hermes. */
+function createComparator(keyGetters) {
+  return (left, right) => {
     for (let index = 0; index < keyGetters.length; index += 1) {
-      const getKey = keyGetters[index];
-      const order = compareValues(getKey(left), getKey(right));
-      if (order !== 0) {
-        return order;
+      const leftKey = keyGetters[index](left);
+      const rightKey = keyGetters[index](right);
+      if (leftKey !== rightKey) {
+        return leftKey < rightKey ? -1 : 1;
       }
     }
     return 0;
-  });
+  };
+}
+
+/** Returns a stable ascending copy of `items`. Later `keyGetters` break ties. */
+export function sortBy(items, ...keyGetters) {
+  return [...items].sort(createComparator(keyGetters));
+}
+
+/** Returns the first `count` items of `sortBy` in one pass, for a small `count`. */
+export function takeSmallest(items, count, ...keyGetters) {
+  const compareItems = createComparator(keyGetters);
+  return items.reduce(
+    (smallest, item) =>
+      smallest.length < count || compareItems(item, smallest[count - 1]) < 0
+        ? [...smallest, item].sort(compareItems).slice(0, count)
+        : smallest,
+    [],
+  );
 }
 
 /** Returns a descending copy of `items`. Of two equal items, the later comes first. */

@@ -1,12 +1,27 @@
 // Messages in these schemas are shown to the user under form fields.
 import { z } from 'zod/v3';
 import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../constants/limits';
-import { getTimestamp } from '../../utils/dateKeys';
 import { formatInteger } from '../../utils/textFormat';
 
 // The range bounds per-day loops and keeps every key four-digit and comparable.
 const SUPPORTED_YEAR_PATTERN = /^2[01]\d\d-/;
 const SUPPORTED_YEAR_MESSAGE = 'Choose a year from 2000 to 2199.';
+
+// `z.string().datetime()` would compile this pattern again for every value.
+const TIMESTAMP_PATTERN = z.datetimeRegex({ offset: true });
+
+function convertToUtc(text, context) {
+  // `toJSON` returns null for an offset that is out of range.
+  const timestamp = new Date(text).toJSON();
+  if (!SUPPORTED_YEAR_PATTERN.test(timestamp)) {
+    context.addIssue({
+      code: 'custom',
+      message: SUPPORTED_YEAR_MESSAGE,
+      fatal: true,
+    });
+  }
+  return timestamp;
+}
 
 function getLengthMessage(maxLength) {
   return `Keep it to ${formatInteger(maxLength)} characters or fewer.`;
@@ -24,14 +39,8 @@ export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 /** Accepts any UTC offset and outputs UTC, so stored timestamps compare with `<`. */
 export const timestampSchema = z
   .string()
-  .datetime({ offset: true })
-  .pipe(
-    z.coerce
-      .date()
-      .min(new Date('2000-01-01T00:00:00Z'), SUPPORTED_YEAR_MESSAGE)
-      .max(new Date('2199-12-31T23:59:59Z'), SUPPORTED_YEAR_MESSAGE),
-  )
-  .transform(instant => getTimestamp(instant));
+  .regex(TIMESTAMP_PATTERN)
+  .transform(convertToUtc);
 
 export const energySchema = z.enum(['low', 'medium', 'high']);
 
