@@ -22,6 +22,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.js' },
     { name: 'screenshots', testMatch: 'captureScreenshots.js' },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.js' },
   ],
   use: {
     baseURL: process.env.PREVIEW_URL ?? `http://127.0.0.1:${PORT}`,

@@ -17,6 +17,11 @@ export function createRandom(seed) {
 
   return {
     nextInteger,
+    // The state does not repeat within a period, so neither does an id.
+    nextId() {
+      nextFraction();
+      return `${state.toString(16).padStart(8, '0')}-0000-4000-8000-000000000000`;
+    },
     nextBoolean: probability => nextFraction() < probability,
     pickItem: items => items[nextInteger(0, items.length - 1)],
   };
