@@ -87,7 +87,7 @@ describe('parseBackup', () => {
     [
       'an unsupported year',
       buildTaskText({ createdAt: '1970-01-01T00:00:00Z' }),
-      'In Tasks, entry 1: "createdAt" is before the year 2000.',
+      'In Tasks, entry 1: "createdAt" has a value that Amble can\'t use. Choose a year from 2000 to 2199.',
     ],
     [
       'a duplicate id',

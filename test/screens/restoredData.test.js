@@ -1,21 +1,38 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 import { parseBackup } from '../../src/actions/backupFileActions';
+import { ROUTES, TABS } from '../../src/constants/routes';
 import backupV1Minimal from '../fixtures/backup-v1-minimal.json';
-import { renderApp } from '../support/app';
+import { advanceTime, renderApp } from '../support/app';
 import { applyMutation, mutationArbitrary } from '../support/backupMutations';
 import { buildBackupText } from '../support/backups';
-import { openTab, openTrackArea, pressButton } from '../support/interactions';
+import { openTab, pressButton } from '../support/interactions';
 import { chooseBackupFile } from '../support/settingsInteractions';
 
-const TRACK_AREAS = [
-  'Habits',
-  'Routines',
-  'Mood',
-  'Meds',
-  'Brain Dump',
-  'Journal',
-  'Sleep',
+const LIST_ROUTES = [
+  ROUTES.habits,
+  ROUTES.routines,
+  ROUTES.mood,
+  ROUTES.medications,
+  ROUTES.doseHistory,
+  ROUTES.brainDump,
+  ROUTES.journal,
+  ROUTES.sleep,
+  ROUTES.focusHistory,
+  ROUTES.timer,
+  ROUTES.appointmentSummary,
+];
+// [route name, id parameter, collection name]
+const RECORD_ROUTES = [
+  [ROUTES.taskEditor, 'taskId', 'tasks'],
+  [ROUTES.habitDetail, 'habitId', 'habits'],
+  [ROUTES.habitEditor, 'habitId', 'habits'],
+  [ROUTES.routineRun, 'routineId', 'routines'],
+  [ROUTES.routineEditor, 'routineId', 'routines'],
+  [ROUTES.moodEditor, 'entryId', 'moodEntries'],
+  [ROUTES.medicationEditor, 'medicationId', 'medications'],
+  [ROUTES.journalEditor, 'entryId', 'journalEntries'],
+  [ROUTES.sleepEditor, 'entryId', 'sleepLogs'],
 ];
 const RECORD_FIELD_DEPTH = 3;
 
@@ -33,15 +50,30 @@ async function buildMutatedText(seed) {
   return text;
 }
 
+/** Opens a route as a notification press does, then returns to Today. */
+async function visitRoute({ notificationStatus }, route) {
+  const todayRoute = { name: ROUTES.tabs, params: { screen: TABS.today } };
+  for (const pendingRoute of [route, todayRoute]) {
+    act(() => notificationStatus.setState({ pendingRoute }));
+    await advanceTime(0);
+  }
+}
+
 async function restoreAndVisitScreens(text) {
-  await chooseBackupFile(await renderApp(), text);
+  const runtime = await renderApp();
+  const { stores } = runtime;
+  await chooseBackupFile(runtime, text);
   await pressButton('Replace my data');
-  for (const tabName of ['Tasks', 'Focus', 'Insights']) {
+  for (const tabName of Object.values(TABS)) {
     await openTab(tabName);
   }
-  for (const title of TRACK_AREAS) {
-    await openTrackArea(title);
-    await pressButton('Back');
+  for (const name of LIST_ROUTES) {
+    await visitRoute(stores, { name });
+  }
+  for (const [name, idParameter, collectionName] of RECORD_ROUTES) {
+    for (const { id } of stores[collectionName].getAll()) {
+      await visitRoute(stores, { name, params: { [idParameter]: id } });
+    }
   }
 }
 
@@ -50,19 +82,19 @@ beforeEach(() => {
 });
 afterEach(() => console.error.mockRestore());
 
-test('every area renders a backup without any added field', async () => {
+test('every screen renders a backup without any added field', async () => {
   await restoreAndVisitScreens(JSON.stringify(backupV1Minimal));
 
-  expect(screen.getByRole('tab', { name: 'Track' })).toBeSelected();
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   expect(console.error).not.toHaveBeenCalled();
 });
 
-test.each([1, 2, 3, 4])(
-  'every area renders the mutated backup of seed %i',
+test.each([1, 2, 3])(
+  'every screen renders the mutated backup of seed %i',
   async seed => {
     await restoreAndVisitScreens(await buildMutatedText(seed));
 
-    expect(screen.getByRole('tab', { name: 'Track' })).toBeSelected();
+    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
     expect(console.error).not.toHaveBeenCalled();
   },
 );

@@ -34,30 +34,27 @@ export function formatDateWithYear(date) {
 }
 
 function describeLimit({ code, type, minimum, maximum }) {
-  const isTooBig = code === 'too_big';
-  if (type === 'date') {
-    const year = new Date(maximum ?? minimum).getUTCFullYear();
-    return `is ${isTooBig ? 'after' : 'before'} the year ${year}`;
-  }
-  if (isTooBig) {
+  if (code === 'too_big') {
     return `is over ${formatInteger(maximum)}${type === 'string' ? ' characters' : ''}`;
   }
   return type === 'number' ? `is under ${minimum}` : 'is empty';
 }
 
-/** Returns '"title" is missing' and the like for a zod `issue`. */
+/** Returns '"title" is missing.' and the like for a zod `issue`. */
 function describeIssue(issue) {
   const fieldName = `"${issue.path.join('.')}"`;
   if (issue.path.length === 0) {
-    return 'the entry has no fields';
+    return 'the entry has no fields.';
   }
   if (issue.code === 'invalid_type' && issue.received === 'undefined') {
-    return `${fieldName} is missing`;
+    return `${fieldName} is missing.`;
   }
   if (issue.code === 'too_big' || issue.code === 'too_small') {
-    return `${fieldName} ${describeLimit(issue)}`;
+    return `${fieldName} ${describeLimit(issue)}.`;
   }
-  return `${fieldName} has a value that Amble can't use`;
+  // The schemas' own messages are sentences for the user. Zod's defaults have no full stop.
+  const rule = issue.message.endsWith('.') ? ` ${issue.message}` : '';
+  return `${fieldName} has a value that Amble can't use.${rule}`;
 }
 
 const MESSAGE_FORMATTERS = {
@@ -70,9 +67,9 @@ const MESSAGE_FORMATTERS = {
     'This backup is from a newer version of Amble. Update the app, then try again.',
   tooLarge: () =>
     `This file is over ${BACKUP_SIZE_LIMIT_TEXT}, the most that Amble can restore.`,
-  invalidField: ({ issue }) => `In this backup, ${describeIssue(issue)}.`,
+  invalidField: ({ issue }) => `In this backup, ${describeIssue(issue)}`,
   invalidRecord: ({ collectionName, index, issue }) =>
-    `In ${COLLECTION_LABELS[collectionName]}, entry ${formatInteger(index + 1)}: ${describeIssue(issue)}.`,
+    `In ${COLLECTION_LABELS[collectionName]}, entry ${formatInteger(index + 1)}: ${describeIssue(issue)}`,
   duplicateId: ({ collectionName, id }) =>
     `In ${COLLECTION_LABELS[collectionName]}, two entries have the same id: "${id}".`,
   conflict: ({ collectionName, date }) =>
