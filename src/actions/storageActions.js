@@ -1,5 +1,6 @@
 import { SETTINGS_KEY } from '../constants/storageKeys';
 import { MS_PER_HOUR } from '../constants/time';
+import { COLLECTION_DEFINITIONS } from '../stores/collectionDefinitions';
 
 // On Android the receiving app reads a shared file after the share sheet closes.
 const EXPORT_RETENTION_MS = MS_PER_HOUR;
@@ -11,6 +12,15 @@ export function removeLeftoverGenerations({ database }) {
   } catch {
     // Inactive generations are never read, and the next launch retries.
   }
+}
+
+/** Quarantines and removes each loaded record that fails its schema, as it may break rendering. */
+export function removeInvalidRecords({ stores, runTransaction }) {
+  runTransaction(() =>
+    Object.keys(COLLECTION_DEFINITIONS).forEach(name =>
+      stores[name].removeInvalidRecords(),
+    ),
+  );
 }
 
 export async function removeStaleExports({ services }) {

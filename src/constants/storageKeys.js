@@ -8,4 +8,5 @@ export const ACTIVE_GENERATION_KEY = 'activeGeneration';
 // Keys below the active generation's prefix. Collections use `<name>/<partitionKey>`.
 export const SETTINGS_KEY = 'settings';
 export const TRANSACTION_LOG_KEY = 'transactionLog';
-export const QUARANTINE_PREFIX = 'quarantine/';
+export const PRESS_LOG_KEY = 'pressedNotificationIds';
+export const QUARANTINE_DIRECTORY = 'quarantine';

@@ -21,7 +21,7 @@ export function createCollectionStore(
   function loadState() {
     return {
       cache: createPartitionCache({ name, schema, quarantine }),
-      partitionKeys: database.listKeys(`${name}/`),
+      partitionKeys: database.listKeys(name),
     };
   }
 
@@ -115,6 +115,8 @@ export function createCollectionStore(
     findLoadedById: id => findById(id, []),
     saveRecord,
     removeRecord,
+    removeInvalidRecords: () =>
+      getCache().quarantineInvalidRecords().forEach(removeRecord),
     reloadState: () => store.setState(loadState()),
   };
 }

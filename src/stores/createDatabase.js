@@ -11,6 +11,20 @@ function getKeyPrefix(generation) {
   return `g${generation}/`;
 }
 
+/** Returns a Map from `<generation>/<directory>` to the rest of each of its `keys`. */
+function indexKeys(keys) {
+  const suffixesByPrefix = new Map();
+  for (const key of keys) {
+    const slashIndex = key.indexOf('/', key.indexOf('/') + 1);
+    const prefix = key.slice(0, slashIndex);
+    if (!suffixesByPrefix.has(prefix)) {
+      suffixesByPrefix.set(prefix, []);
+    }
+    suffixesByPrefix.get(prefix).push(key.slice(slashIndex + 1));
+  }
+  return suffixesByPrefix;
+}
+
 function readActiveGeneration(storage) {
   const pointer = storage.get(ACTIVE_GENERATION_KEY);
   if (/^\d+$/.test(pointer)) {
@@ -33,6 +47,8 @@ export function createDatabase(storage) {
   let generation = readActiveGeneration(storage);
   let hasMetadata = storedVersion === SCHEMA_VERSION;
   let cleanupCount = 0;
+  // All stores share one pass over the keys. Any change to the active keys discards it.
+  let suffixesByPrefix = null;
 
   function prepareWrite() {
     if (hasNewerSchema) {
@@ -55,6 +71,7 @@ export function createDatabase(storage) {
 
   /** Stores `text` under `key`, or removes the key when `text` is null. */
   function writeText(key, text) {
+    suffixesByPrefix = null;
     try {
       prepareWrite();
       if (text === null) {
@@ -67,13 +84,11 @@ export function createDatabase(storage) {
     }
   }
 
-  /** Returns the sorted suffixes of the keys that start with `prefix`. */
-  function listKeys(prefix) {
-    const fullPrefix = getKeyPrefix(generation) + prefix;
-    return (hasNewerSchema ? [] : storage.getAllKeys())
-      .filter(key => key.startsWith(fullPrefix))
-      .map(key => key.slice(fullPrefix.length))
-      .sort();
+  /** Returns the sorted suffixes of the keys `<directory>/<suffix>`. */
+  function listKeys(directory) {
+    suffixesByPrefix ??= indexKeys(hasNewerSchema ? [] : storage.getAllKeys());
+    const prefix = getKeyPrefix(generation) + directory;
+    return suffixesByPrefix.get(prefix)?.sort() ?? [];
   }
 
   function removeInactiveGenerations() {
@@ -112,6 +127,7 @@ export function createDatabase(storage) {
       activate() {
         setValue(ACTIVE_GENERATION_KEY, String(nextGeneration));
         generation = nextGeneration;
+        suffixesByPrefix = null;
       },
     };
   }
@@ -120,6 +136,7 @@ export function createDatabase(storage) {
     cleanupCount += 1;
     // Reset first: `storage.clearAll` can throw after it has removed every key.
     hasMetadata = false;
+    suffixesByPrefix = null;
     storage.clearAll();
     generation = 1;
   }

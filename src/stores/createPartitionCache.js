@@ -6,19 +6,31 @@ function listFieldNames(schema) {
     : Object.keys(schema.shape);
 }
 
+function hasEveryField(value, fieldNames) {
+  return fieldNames.every(fieldName => value?.[fieldName] !== undefined);
+}
+
 /** Parses the partitions of the collection `name` on first use and indexes them by id. */
 export function createPartitionCache({ name, schema, quarantine }) {
   const fieldNames = listFieldNames(schema);
   const partitions = new Map();
   const partitionKeysById = new Map();
 
-  // Records were validated when written, so a read only checks that no field is missing.
-  function checkRecords(records) {
-    records.forEach((record, index) => {
-      if (!fieldNames.every(fieldName => record[fieldName] !== undefined)) {
-        throw new Error(`Record ${index} of ${name} lacks a schema field`);
-      }
-    });
+  function quarantinePartition(partitionKey, values) {
+    const key = `${name}/${partitionKey}`;
+    quarantine.addValue({ key, text: JSON.stringify(values) });
+  }
+
+  // Records were validated when written, so a read validates only one that lacks a field.
+  function readRecords(partitionKey, values) {
+    const records = values
+      .map(value =>
+        hasEveryField(value, fieldNames) ? value : schema.safeParse(value).data,
+      )
+      .filter(Boolean);
+    if (records.length < values.length) {
+      quarantinePartition(partitionKey, values);
+    }
     return records;
   }
 
@@ -26,9 +38,24 @@ export function createPartitionCache({ name, schema, quarantine }) {
   function peekPartition(partitionKey) {
     return (
       partitions.get(partitionKey) ??
-      quarantine.readJson(`${name}/${partitionKey}`, checkRecords) ??
+      quarantine.readJson(`${name}/${partitionKey}`, values =>
+        readRecords(partitionKey, values),
+      ) ??
       []
     );
+  }
+
+  /** Returns the cached records that fail the schema, after quarantining their partitions. */
+  function quarantineInvalidRecords() {
+    return [...partitions].flatMap(([partitionKey, records]) => {
+      const invalidRecords = records.filter(
+        record => !schema.safeParse(record).success,
+      );
+      if (invalidRecords.length > 0) {
+        quarantinePartition(partitionKey, records);
+      }
+      return invalidRecords;
+    });
   }
 
   function loadPartition(partitionKey) {
@@ -56,6 +83,7 @@ export function createPartitionCache({ name, schema, quarantine }) {
     peekPartition,
     loadPartition,
     updatePartitions,
+    quarantineInvalidRecords,
     findPartitionKey: id => partitionKeysById.get(id),
   };
 }

@@ -1,4 +1,5 @@
-const PRESS_LOG_KEY = 'pressedNotificationIds';
+import { PRESS_LOG_KEY } from '../constants/storageKeys';
+
 const MAX_ID_COUNT = 50;
 
 /**

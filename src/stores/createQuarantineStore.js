@@ -1,10 +1,10 @@
-import { QUARANTINE_PREFIX } from '../constants/storageKeys';
+import { QUARANTINE_DIRECTORY } from '../constants/storageKeys';
 import { createId } from '../utils/ids';
 import { createMemoryStore } from './createMemoryStore';
 
 /** Returns a new key under which to keep unreadable text that was stored at `sourceKey`. */
 export function createQuarantineKey(sourceKey) {
-  return `${QUARANTINE_PREFIX}${createId()}/${sourceKey}`;
+  return `${QUARANTINE_DIRECTORY}/${createId()}/${sourceKey}`;
 }
 
 function getValueId({ key, text }) {
@@ -14,9 +14,9 @@ function getValueId({ key, text }) {
 /** Keeps unreadable stored text. State: `{ values: [{ key, text }] }`. */
 export function createQuarantineStore(readTracker, database) {
   function loadValues() {
-    return database.listKeys(QUARANTINE_PREFIX).map(suffix => ({
+    return database.listKeys(QUARANTINE_DIRECTORY).map(suffix => ({
       key: suffix.slice(suffix.indexOf('/') + 1),
-      text: database.readText(QUARANTINE_PREFIX + suffix),
+      text: database.readText(`${QUARANTINE_DIRECTORY}/${suffix}`),
     }));
   }
 

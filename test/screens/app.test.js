@@ -35,6 +35,18 @@ test('the recovery screen returns to Today after a render error', async () => {
   expect(screen.getByText('Call the dentist')).toBeOnTheScreen();
 });
 
+test('recovery sets aside a stored record that cannot be rendered', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const text = JSON.stringify([buildTask(), { ...buildTask(), title: {} }]);
+  const storage = createFakeStorage({ 'g1/tasks/open': text });
+  const { stores } = await renderApp({ services: { storage } });
+
+  await pressButton('Back to Today');
+
+  expect(screen.getByText('Call the dentist')).toBeOnTheScreen();
+  expect(stores.quarantine.listValues()).toEqual([{ key: 'tasks/open', text }]);
+});
+
 test('data with a newer schemaVersion is refused and left unchanged', async () => {
   const values = { schemaVersion: '2', 'g1/settings': '{"future":true}' };
   const storage = createFakeStorage(values);

@@ -58,3 +58,21 @@ test('an unreadable generation pointer selects the oldest generation', () => {
 
   expect(stores.tasks.getAll()).toHaveLength(3);
 });
+
+test('an invalid record does not hide the valid ones in its partition', () => {
+  const entry = buildMoodEntry();
+  const { stores } = createFixtureRuntime({
+    [MOOD_KEY]: JSON.stringify([{ id: 'invalid' }, entry]),
+  });
+
+  expect(stores.moodEntries.getPartition('2027-03')).toEqual([entry]);
+});
+
+test('a stored record without an optional field is read with its default', () => {
+  const entry = buildMoodEntry();
+  const { stores } = createFixtureRuntime({
+    [MOOD_KEY]: JSON.stringify([{ ...entry, emotions: undefined }]),
+  });
+
+  expect(stores.moodEntries.getPartition('2027-03')).toEqual([entry]);
+});

@@ -29,7 +29,7 @@ export const settingsSchema = z.object({
   firstOpenedAt: defaultToNull(timestampSchema),
   lastOpenedAt: defaultToNull(timestampSchema),
   lastExportedAt: defaultToNull(timestampSchema),
-  // The inclusive range of days without a launch that "Welcome back" applies to.
+  // For "Welcome back": from the date of the last launch through the day before the return.
   absence: defaultToNull(
     z.object({ startDate: dateSchema, endDate: dateSchema }),
   ),

@@ -1,10 +1,12 @@
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faLeaf } from '@fortawesome/free-solid-svg-icons/faLeaf';
+import { removeInvalidRecords } from '../../actions/storageActions';
 import Button from '../../components/common/Button';
 import IconDisc from '../../components/common/IconDisc';
 import Notice from '../../components/common/Notice';
 import ProgressBar from '../../components/common/ProgressBar';
 import MessageLayout from '../../components/layout/MessageLayout';
+import { useAction } from '../../hooks/useAction';
 import { useBackupExport } from '../../hooks/useBackupExport';
 import { EXPORT_PROGRESS_LABEL, getExportText } from '../settings/exportText';
 
@@ -12,6 +14,12 @@ import { EXPORT_PROGRESS_LABEL, getExportText } from '../settings/exportText';
 const RecoveryScreen = ({ onRetry }) => {
   const backupExport = useBackupExport();
   const { status, progress, isOversized, startExport } = backupExport;
+  const repairData = useAction(removeInvalidRecords);
+
+  const handleRetry = () => {
+    repairData();
+    onRetry();
+  };
 
   return (
     <MessageLayout
@@ -25,7 +33,7 @@ const RecoveryScreen = ({ onRetry }) => {
       {status === 'running' && (
         <ProgressBar label={EXPORT_PROGRESS_LABEL} progress={progress} />
       )}
-      <Button label="Back to Today" onPress={onRetry} />
+      <Button label="Back to Today" onPress={handleRetry} />
       <Button
         variant="secondary"
         label="Export all data"
