@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
+import { useIsLocked } from '../hooks/useIsLocked';
 import { useLocale } from '../hooks/useLocale';
 import {
   createPickerDate,
@@ -11,6 +12,7 @@ import { runBestEffort } from './runBestEffort';
 /** Shows the system's time dialog while mounted, and renders nothing. */
 const AndroidTimeDialog = ({ value, onConfirm, onClose }) => {
   const { uses24HourClock } = useLocale();
+  const isLocked = useIsLocked();
 
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
@@ -26,13 +28,17 @@ const AndroidTimeDialog = ({ value, onConfirm, onClose }) => {
   );
 
   useEffect(() => {
+    // The dialog has its own window, which the lock screen cannot cover.
+    if (isLocked) {
+      return undefined;
+    }
     openDialog();
     return () => {
       runBestEffort('Dismissing the time dialog', () =>
         DateTimePickerAndroid.dismiss('time'),
       );
     };
-  }, []);
+  }, [isLocked]);
 
   return null;
 };

@@ -34,7 +34,11 @@ function renderTimePicker() {
     </RuntimeContext.Provider>
   );
   render(createTree());
-  return { callLog, rerenderPicker: () => screen.rerender(createTree()) };
+  return {
+    runtime,
+    callLog,
+    rerenderPicker: () => screen.rerender(createTree()),
+  };
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -44,6 +48,14 @@ describe('on Android', () => {
 
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  test('dismisses the dialog when the app locks', () => {
+    const { runtime } = renderTimePicker();
+
+    act(() => runtime.stores.lock.setState({ isLocked: true }));
+
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('time');
   });
 
   test("opens the dialog at value, in the device's clock format", () => {

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { ROUTES } from '../../constants/routes';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useBottomBarLayout } from '../../hooks/useBottomBarLayout';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import Toast from './Toast';
 import WindowOverlay from './WindowOverlay';
 
@@ -21,7 +22,7 @@ const ToastHost = ({ navigationRef }) => {
   );
   const { stores } = useRuntime();
   const toast = useStore(stores.toast, state => state.toast);
-  const isLocked = useStore(stores.lock, state => state.isLocked);
+  const isLocked = useIsLocked();
   const insets = useSafeAreaInsets();
   const { contentInset, keyboardOffset } = useBottomBarLayout();
 
