@@ -8,10 +8,8 @@ import {
   resumeSession,
 } from '../domain/focusSession';
 import { createTimer, hasTimerEnded } from '../domain/timer';
-import {
-  selectActiveSession,
-  selectOpenTask,
-} from '../selectors/focusSelectors';
+import { selectActiveSession } from '../selectors/focusSelectors';
+import { selectOpenTask } from '../selectors/taskSelectors';
 import { createId } from '../utils/ids';
 import { removeWithUndo } from './recordActions';
 

@@ -70,6 +70,18 @@ export function useEditorForm({
     setChanges(undefined);
   }
 
+  /** Makes `EditorLayout` leave the screen without asking. */
+  function closeForm() {
+    setIsClosed(true);
+  }
+
+  /** Calls `closeForm` unless `result`, from `useAction` or `submitForm`, is null. */
+  function closeFormOnSuccess(result) {
+    if (result) {
+      closeForm();
+    }
+  }
+
   return {
     values,
     initialValues,
@@ -77,8 +89,8 @@ export function useEditorForm({
     getFieldProps,
     submitForm,
     resetForm,
-    /** Makes `EditorLayout` leave the screen without asking. */
-    closeForm: () => setIsClosed(true),
+    closeForm,
+    closeFormOnSuccess,
     isClosed,
     hasUnsavedChanges:
       !draftId && JSON.stringify(values) !== JSON.stringify(initialValues),

@@ -114,9 +114,7 @@ export function selectSessionTask({ tasks }, { taskId, startedAt }) {
   return tasks.findById(taskId, [OPEN_PARTITION_KEY, ...laterKeys]);
 }
 
-export function selectOpenTask(stores, taskId) {
-  return selectOpenTasks(stores).find(task => task.id === taskId);
-}
+export { selectOpenTask } from './taskSelectors';
 
 /** Returns the open tasks whose title contains `query` in any letter case, in list order. */
 export function selectLinkableTasks(stores, query) {

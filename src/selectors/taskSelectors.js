@@ -27,6 +27,10 @@ export function selectOpenTasks({ tasks }, energy = null) {
     .filter(task => matchesEnergyFilter(task, energy));
 }
 
+export function selectOpenTask(stores, taskId) {
+  return selectOpenTasks(stores).find(task => task.id === taskId);
+}
+
 export function selectPastDueTasks(stores, today, energy) {
   return selectOpenTasks(stores, energy).filter(
     task => getDueGroup(task, today) === 'earlier',

@@ -2,8 +2,10 @@ import { format } from 'date-fns/format';
 import { DAY_PRESETS, MS_PER_MINUTE, WEEKDAY_NAMES } from '../constants/time';
 import {
   countDaysBetween,
+  getDayOfMonth,
   getInstantMs,
   getLocalTime,
+  getMonthKey,
   getWeekday,
 } from './dateKeys';
 
@@ -31,6 +33,14 @@ export function formatMonthDay(date, today) {
 /** Returns "Jan 22", with the year when it differs from that of `today`. */
 export function formatShortDate(date, today) {
   return formatDate(date, isSameYear(date, today) ? 'MMM d' : 'MMM d, yyyy');
+}
+
+/** Returns "January 7 to 13" within the month of `today`, otherwise "Nov 15 to Dec 14, 2026". */
+export function formatDateRange(startDate, endDate, today) {
+  const month = getMonthKey(today);
+  return getMonthKey(startDate) === month && getMonthKey(endDate) === month
+    ? `${formatDate(startDate, 'MMMM d')} to ${getDayOfMonth(endDate)}`
+    : `${formatShortDate(startDate, endDate)} to ${formatShortDate(endDate, today)}`;
 }
 
 /** Returns "Today", "Tomorrow", "Yesterday", a weekday within 6 days, or "January 22". */

@@ -1,4 +1,5 @@
 import {
+  formatDateRange,
   formatDuration,
   formatRelativeDate,
   formatTime,
@@ -15,6 +16,15 @@ test.each([
   ['2026-12-24', 'December 24, 2026'],
 ])('formatRelativeDate shows %s as "%s" on 2027-03-02', (date, expected) => {
   expect(formatRelativeDate(date, '2027-03-02')).toBe(expected);
+});
+
+test.each([
+  ['2027-03-04', '2027-03-10', 'March 4 to 10'],
+  ['2027-02-25', '2027-03-03', 'Feb 25 to Mar 3'],
+  ['2026-12-15', '2027-01-13', 'Dec 15, 2026 to Jan 13'],
+  ['2026-11-15', '2026-12-14', 'Nov 15 to Dec 14, 2026'],
+])('%s through %s is formatted as "%s"', (startDate, endDate, expected) => {
+  expect(formatDateRange(startDate, endDate, '2027-03-10')).toBe(expected);
 });
 
 test.each([

@@ -13,7 +13,7 @@ import { BREAK_MINUTES } from '../../../constants/limits';
 import { useSelector } from '../../../hooks/useSelector';
 import { useSheet } from '../../../hooks/useSheet';
 import { useStartFocus } from '../../../hooks/useStartFocus';
-import { selectOpenTask } from '../../../selectors/focusSelectors';
+import { selectOpenTask } from '../../../selectors/taskSelectors';
 import FocusLengthCard from './FocusLengthCard';
 import TaskPickerSheet from './TaskPickerSheet';
 
