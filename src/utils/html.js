@@ -1,0 +1,11 @@
+const HTML_ENTITIES = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '"': '&quot;',
+  "'": '&#39;',
+};
+
+export function escapeHtml(text) {
+  return text.replace(/[&<>"']/g, character => HTML_ENTITIES[character]);
+}
