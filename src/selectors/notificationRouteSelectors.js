@@ -1,7 +1,8 @@
 import { ROUTES, TABS } from '../constants/routes';
-import { selectOpenTask, selectResumableSession } from './focusSelectors';
+import { selectResumableSession } from './focusSelectors';
 import { selectHabit } from './habitSelectors';
 import { selectRoutine } from './routineSelectors';
+import { selectOpenTask } from './taskSelectors';
 
 function getTabRoute(tabName) {
   return { name: ROUTES.tabs, params: { screen: tabName } };

@@ -9,7 +9,7 @@ export function createFakeNotifier({
 } = {}) {
   const notifications = new Map();
   const openedSettingsPages = [];
-  let isSchedulingBroken = false;
+  let shouldFailScheduling = false;
   let launchEvent = null;
   let onEvent = null;
 
@@ -37,7 +37,7 @@ export function createFakeNotifier({
       if (permission !== 'granted') {
         return 'denied';
       }
-      if (isSchedulingBroken) {
+      if (shouldFailScheduling) {
         throw new Error(`Injected schedule failure for "${notification.id}"`);
       }
       notifications.set(notification.id, notification);
@@ -73,8 +73,8 @@ export function createFakeNotifier({
     getOpenedSettingsPages: () => openedSettingsPages,
     setPermission: newPermission => (permission = newPermission),
     setDeliverySettings: changes => Object.assign(deliverySettings, changes),
-    failScheduling: () => (isSchedulingBroken = true),
-    allowScheduling: () => (isSchedulingBroken = false),
+    failScheduling: () => (shouldFailScheduling = true),
+    allowScheduling: () => (shouldFailScheduling = false),
     /** Presses the button `actionId`, or the notification itself without one. */
     pressNotification: (notification, actionId) =>
       onEvent(createPressEvent(notification, actionId)),

@@ -1,6 +1,6 @@
 import {
   findObsoleteNotifications,
-  isSameNotification,
+  hasSameContent,
 } from '../../domain/notifications/planComparison';
 
 /** Makes the device match a plan, and calls `notifier` only for the notifications that differ. */
@@ -22,11 +22,16 @@ export function createDeviceReconciler(notifier) {
     scheduledIds.delete(id);
   }
 
-  function isScheduled(notification) {
+  function isOnDevice(notification) {
+    const deviceNotification = deviceNotifications.get(notification.id);
     return (
-      scheduledIds.has(notification.id) &&
-      isSameNotification(notification, deviceNotifications.get(notification.id))
+      deviceNotification !== undefined &&
+      hasSameContent(notification, deviceNotification)
     );
+  }
+
+  function isScheduled(notification) {
+    return scheduledIds.has(notification.id) && isOnDevice(notification);
   }
 
   /** Returns 'scheduled', 'skipped' or 'failed'. */
@@ -41,8 +46,10 @@ export function createDeviceReconciler(notifier) {
       scheduledIds.add(notification.id);
       return 'scheduled';
     } catch {
-      // An earlier version may hold private text, or cover a dose that is now logged.
-      await cancelNotification(notification.id);
+      // A different version may hold private text or cover a logged dose. An equal one can still fire.
+      if (!isOnDevice(notification)) {
+        await cancelNotification(notification.id);
+      }
       return 'failed';
     }
   }

@@ -1,4 +1,7 @@
-import { TEST_TEXT } from '../../domain/notifications/notificationText';
+import {
+  TEST_TEXT,
+  TIME_ZONE_TEXT,
+} from '../../domain/notifications/notificationText';
 import { runWithSystemDialog } from '../lockActions';
 import { createDeviceReconciler } from './createDeviceReconciler';
 import { createNotificationSync } from './createNotificationSync';
@@ -6,18 +9,19 @@ import { createPressHandler } from './createPressHandler';
 import { planMessage } from './reminderActions';
 import { subscribeToPlanInputs } from './subscribeToPlanInputs';
 
-/** Keeps the device's notifications in step with the stores, with or without a UI. */
+/** Keeps the device's notifications synchronized with the stores, with or without a UI. */
 export function createNotificationScheduler(runtime) {
   const { stores } = runtime;
-  const { notifier } = runtime.services;
+  const { notifier, deviceLocale } = runtime.services;
   // Newer data reads as empty, so a sync would cancel its reminders.
   const isEnabled = !runtime.database.hasNewerSchema;
   const reconciler = createDeviceReconciler(notifier);
   const runSync = createNotificationSync(runtime, reconciler);
-  const handlePress = createPressHandler(runtime);
+  const { handlePress, handleDeferredPresses } = createPressHandler(runtime);
   let queueTail = Promise.resolve();
   let queuedSync = null;
   let syncTimeoutId = null;
+  let hasReportedTimeZone = false;
 
   /** Runs `operation` after all earlier ones. The returned promise never rejects. */
   function enqueueOperation(operation) {
@@ -64,17 +68,28 @@ export function createNotificationScheduler(runtime) {
     }
   }
 
+  /** Hermes plans in the launch time zone until the app is opened, which reloads it. */
+  function reportStaleTimeZone() {
+    if (!hasReportedTimeZone && deviceLocale.hasTimeZoneChanged()) {
+      hasReportedTimeZone = true;
+      planMessage(runtime, TIME_ZONE_TEXT);
+    }
+  }
+
   async function handleEvent(event) {
     // With no UI mounted, nothing else advances the clock store.
     stores.clock.refreshTime();
-    if (event.type !== 'delivered') {
-      handlePress(event);
+    if (event.type === 'delivered') {
+      reportStaleTimeZone();
+    } else {
+      handlePress({ ...event, pressedMs: Date.now() });
     }
     await syncNotifications();
   }
 
-  /** Handles the press, if any, that opened the app. */
+  /** Handles the presses that an earlier process deferred, and the one, if any, that opened the app. */
   async function handleLaunchEvent() {
+    handleDeferredPresses();
     const event = await notifier.getLaunchEvent();
     if (event) {
       await handleEvent(event);

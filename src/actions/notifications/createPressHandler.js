@@ -2,6 +2,7 @@ import { SAVE_ERROR_MESSAGE } from '../../constants/messages';
 import { SNOOZE_MINUTES } from '../../constants/notifications';
 import { UNSAVED_ANSWER_TEXT } from '../../domain/notifications/notificationText';
 import { selectNotificationRoute } from '../../selectors/notificationRouteSelectors';
+import { createDeferredPressQueue } from '../../stores/createDeferredPressQueue';
 import { createPressLog } from '../../stores/createPressLog';
 import { answerNotification, planMessage } from './reminderActions';
 
@@ -13,19 +14,40 @@ const CONFIRMATION_MESSAGES = {
 };
 
 /**
- * Returns `handlePress(event)`, where an event without `actionId` is a plain tap.
- * Each notification is handled once, and not before the app is unlocked.
+ * Returns the log id of the press, followed by those of the presses that supersede it.
+ * An answer supersedes a snooze. Both supersede a tap, because Android can report
+ * a button press again as a tap on a later launch.
  */
-export function createPressHandler(runtime) {
-  const { stores } = runtime;
-  const pressLog = createPressLog(runtime.database);
-  const deferredEvents = [];
+function listPressIds({ notification, actionId }) {
+  const tapId = `${notification.id}/tap`;
+  const snoozeId = `${notification.id}/snooze`;
+  const answerId = `${notification.id}/answer`;
+  if (!actionId) {
+    return [tapId, snoozeId, answerId];
+  }
+  return actionId === 'snooze' ? [snoozeId, answerId] : [answerId];
+}
 
-  function saveAnswer({ notification, actionId, opensApp }) {
+/** Handles each press, as described by `pressSchema`, once and not before the app is unlocked. */
+export function createPressHandler(runtime) {
+  const { stores, database, services } = runtime;
+  const pressLog = createPressLog(database);
+  const deferredPresses = createDeferredPressQueue(database, stores.quarantine);
+
+  function shouldDeferPress({ actionId }) {
+    // Opening the app in a new time zone reloads it, which would lose the screen of a tap.
+    return (
+      stores.lock.getState().isLocked ||
+      (!actionId && services.deviceLocale.hasTimeZoneChanged())
+    );
+  }
+
+  function handleAction(press, pressId) {
     try {
-      answerNotification(runtime, notification, actionId);
-      if (opensApp) {
-        stores.toast.showToast(CONFIRMATION_MESSAGES[actionId]);
+      answerNotification(runtime, press);
+      pressLog.addId(pressId);
+      if (press.opensApp) {
+        stores.toast.showToast(CONFIRMATION_MESSAGES[press.actionId]);
       }
     } catch {
       // The app may not be on screen, so a toast alone could go unseen.
@@ -34,30 +56,34 @@ export function createPressHandler(runtime) {
     }
   }
 
-  function handlePress(event) {
-    const { notification, actionId } = event;
-    if (stores.lock.getState().isLocked) {
-      deferredEvents.push(event);
-      return;
-    }
-    if (pressLog.hasId(notification.id)) {
-      return;
-    }
-    if (actionId) {
-      saveAnswer(event);
-    } else {
-      stores.notificationStatus.setState({
-        pendingRoute: selectNotificationRoute(stores, notification),
-      });
-    }
-    pressLog.addId(notification.id);
+  function handleTap({ notification }, pressId) {
+    stores.notificationStatus.setState({
+      pendingRoute: selectNotificationRoute(stores, notification),
+    });
+    pressLog.addId(pressId);
   }
 
-  stores.lock.subscribe(({ isLocked }) => {
-    if (!isLocked) {
-      deferredEvents.splice(0).forEach(handlePress);
+  function handlePress(press) {
+    const pressIds = listPressIds(press);
+    if (pressIds.some(pressLog.hasId)) {
+      return;
     }
-  });
+    if (shouldDeferPress(press)) {
+      deferredPresses.enqueuePress(press);
+    } else if (press.actionId) {
+      handleAction(press, pressIds[0]);
+    } else {
+      handleTap(press, pressIds[0]);
+    }
+  }
 
-  return handlePress;
+  function handleDeferredPresses() {
+    if (!stores.lock.getState().isLocked) {
+      deferredPresses.dequeuePresses().forEach(handlePress);
+    }
+  }
+
+  stores.lock.subscribe(handleDeferredPresses);
+
+  return { handlePress, handleDeferredPresses };
 }

@@ -33,7 +33,10 @@ function snoozeNotification({ stores }, notification) {
 }
 
 /** Applies the button `actionId` to every source of `notification`, on the reminder's own date. */
-export function answerNotification(runtime, notification, actionId) {
+export function answerNotification(
+  runtime,
+  { notification, actionId, pressedMs },
+) {
   const { sourceType, sourceIds, date, time } = notification;
   runtime.runTransaction(() => {
     if (actionId === 'snooze') {
@@ -50,6 +53,7 @@ export function answerNotification(runtime, notification, actionId) {
           scheduledTime: time,
           status: actionId,
           isTakenNow: true,
+          nowMs: pressedMs,
         });
       }
     }

@@ -33,6 +33,11 @@ export const TEST_TEXT = {
   body: `${PREFIX} this is how a reminder looks`,
 };
 
+export const TIME_ZONE_TEXT = {
+  title: 'Amble',
+  body: 'New time zone? Open Amble to move your reminders to local time.',
+};
+
 export const UNSAVED_ANSWER_TEXT = {
   title: 'Amble',
   body: "Couldn't save your answer. Open Amble to try again.",

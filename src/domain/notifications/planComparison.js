@@ -1,6 +1,7 @@
-export function isSameNotification(left, right) {
+/** Compares everything except the fire time and the `id`, which contains it. */
+export function hasSameContent(left, right) {
   return (
-    left.id === right?.id &&
+    left.occurrenceKey === right.occurrenceKey &&
     left.title === right.title &&
     left.body === right.body &&
     left.requiresUnlock === right.requiresUnlock &&
@@ -11,7 +12,6 @@ export function isSameNotification(left, right) {
 /** Returns the `deviceNotifications`, pending or displayed, that `plan` no longer allows. */
 export function findObsoleteNotifications(deviceNotifications, plan, nowMs) {
   const pendingIds = new Set(plan.pending.map(({ id }) => id));
-  const dueById = new Map(plan.due.map(due => [due.id, due]));
   const isTimerRunning = plan.pending.some(
     ({ sourceType }) => sourceType === 'timer',
   );
@@ -25,9 +25,12 @@ export function findObsoleteNotifications(deviceNotifications, plan, nowMs) {
     if (sourceType === 'timer') {
       return !isTimerRunning;
     }
+    // An expired snooze or new quiet hours change the fire time of a reminder that is still due.
     return (
       sourceType === 'message' ||
-      isSameNotification(notification, dueById.get(id))
+      plan.due.some(dueNotification =>
+        hasSameContent(notification, dueNotification),
+      )
     );
   }
 

@@ -4,22 +4,41 @@ import {
   dateSchema,
   defaultToNull,
   idSchema,
+  timeSchema,
   timestampSchema,
 } from './fieldSchemas';
 
-// In both schemas, `id` is the result of `getReminderId`.
+const sourceTypeSchema = z.enum(Object.keys(NOTIFICATION_ACTIONS));
+
+// A result of `getReminderId`.
+const reminderIdSchema = z.string();
 
 export const scheduledReminderSchema = z.object({
-  id: z.string(),
-  sourceType: z.enum(Object.keys(NOTIFICATION_ACTIONS)),
+  id: reminderIdSchema,
+  sourceType: sourceTypeSchema,
   sourceId: idSchema,
   osNotificationId: z.string(),
   fireAt: timestampSchema,
 });
 
 export const snoozeSchema = z.object({
-  id: z.string(),
+  id: reminderIdSchema,
   snoozedUntil: timestampSchema,
   // The date of a recurring reminder, which the plan must read back to.
   date: defaultToNull(dateSchema),
+});
+
+/** A press of a notification. Without `actionId` it is a plain tap. */
+export const pressSchema = z.object({
+  notification: z.object({
+    id: z.string(),
+    sourceType: sourceTypeSchema,
+    sourceIds: z.array(idSchema),
+    occurrenceKey: z.string(),
+    date: dateSchema.optional(),
+    time: timeSchema.optional(),
+  }),
+  actionId: z.string().optional(),
+  opensApp: z.boolean().optional(),
+  pressedMs: z.number(),
 });

@@ -26,8 +26,8 @@ import {
 } from '../../support/notifications';
 import { restartRuntime } from '../../support/runtime';
 
-const ids = fc.constantFrom('a', 'b', 'c', 'd');
-const times = fc.constantFrom(
+const idArbitrary = fc.constantFrom('a', 'b', 'c', 'd');
+const timeArbitrary = fc.constantFrom(
   '00:00',
   '02:30',
   '06:00',
@@ -36,13 +36,13 @@ const times = fc.constantFrom(
   '22:00',
   '23:59',
 );
-const weekdays = fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 });
-const minuteOffsets = fc.oneof(fc.nat(120), fc.nat(20 * 24 * 60));
+const weekdaysArbitrary = fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 });
+const minuteOffsetArbitrary = fc.oneof(fc.nat(120), fc.nat(20 * 24 * 60));
 
-/** Returns an arbitrary step that calls `run(context, values)`. */
-function defineStep(name, valueArbitraries, run) {
+/** Returns an arbitrary step that calls `runStep(context, values)`. */
+function defineStep(name, valueArbitraries, runStep) {
   return fc.record(valueArbitraries).map(values => ({
-    run: context => run(context, values),
+    runStep: context => runStep(context, values),
     toString: () => `${name} ${JSON.stringify(values)}`,
   }));
 }
@@ -50,14 +50,14 @@ function defineStep(name, valueArbitraries, run) {
 function defineSaveStep(collectionName, buildRecord, fieldArbitraries) {
   return defineStep(
     `save ${collectionName}`,
-    { id: ids, ...fieldArbitraries },
+    { id: idArbitrary, ...fieldArbitraries },
     ({ runtime }, fields) =>
       runtime.stores[collectionName].saveRecord(buildRecord(fields)),
   );
 }
 
 // Only a step that happens outside the app calls `syncNotifications`, as returning to it does.
-const steps = fc.oneof(
+const stepArbitrary = fc.oneof(
   defineSaveStep(
     'tasks',
     ({ id, minutes }) =>
@@ -65,21 +65,21 @@ const steps = fc.oneof(
         id,
         reminderAt: getTimestamp(Date.now() + minutes * 60_000),
       }),
-    { minutes: minuteOffsets },
+    { minutes: minuteOffsetArbitrary },
   ),
   defineSaveStep('habits', buildHabit, {
-    reminderTime: fc.option(times),
-    days: weekdays,
+    reminderTime: fc.option(timeArbitrary),
+    days: weekdaysArbitrary,
     paused: fc.constantFrom(false, false, true),
   }),
   defineSaveStep('routines', buildRoutine, {
-    reminderTime: fc.option(times),
-    days: weekdays,
-    name: ids,
+    reminderTime: fc.option(timeArbitrary),
+    days: weekdaysArbitrary,
+    name: idArbitrary,
   }),
   defineSaveStep('medications', buildMedication, {
-    times: fc.uniqueArray(times),
-    days: weekdays,
+    times: fc.uniqueArray(timeArbitrary),
+    days: weekdaysArbitrary,
     ignoreQuietHours: fc.boolean(),
   }),
   defineStep(
@@ -90,7 +90,7 @@ const steps = fc.oneof(
   ),
   defineStep(
     'log',
-    { id: ids, scheduledTime: times },
+    { id: idArbitrary, scheduledTime: timeArbitrary },
     ({ runtime }, { id, scheduledTime }) => {
       const date = getCalendarDate(Date.now());
       completeTask(runtime, id);
@@ -106,8 +106,8 @@ const steps = fc.oneof(
   defineStep(
     'save settings',
     {
-      quietStart: times,
-      quietEnd: times,
+      quietStart: timeArbitrary,
+      quietEnd: timeArbitrary,
       dayStartHour: fc.nat(6),
       appLock: fc.boolean(),
       showMedicationNames: fc.boolean(),
@@ -136,7 +136,7 @@ const steps = fc.oneof(
   ),
   defineStep(
     'advance',
-    { minutes: minuteOffsets },
+    { minutes: minuteOffsetArbitrary },
     ({ runtime }, { minutes }) => {
       jest.setSystemTime(Date.now() + minutes * 60_000);
       runtime.stores.clock.refreshTime();
@@ -200,13 +200,13 @@ async function expectDeviceToMatchPlan({ runtime: { stores }, notifier }) {
 test('the notifier holds exactly the plan after every step', async () => {
   await fc.assert(
     fc.asyncProperty(
-      fc.array(steps, { maxLength: 50, size: 'max' }),
+      fc.array(stepArbitrary, { maxLength: 50, size: 'max' }),
       async sequence => {
         setTimeZone();
         setNow('2027-03-02T10:00');
         const context = await createSyncedRuntime();
         for (const step of sequence) {
-          await step.run(context);
+          await step.runStep(context);
           await runDeferredSync();
           await expectDeviceToMatchPlan(context);
         }

@@ -175,6 +175,15 @@ describe('when scheduling throws', () => {
     expect(toastSpy).toHaveBeenCalledTimes(2);
   });
 
+  test('a cold start keeps the notifications that are already set', async () => {
+    const { runtime, notifier } = await createSyncedRuntime({ tasks: [task] });
+    notifier.failScheduling();
+
+    await syncNotifications(restartRuntime(runtime));
+
+    expect(listPendingTimes(notifier, 'task')).toEqual(['2027-03-02T12:00']);
+  });
+
   test('the next sync repairs it', async () => {
     const { runtime, notifier } = await saveUnschedulableHabit();
 
