@@ -1,9 +1,13 @@
 import { SETTINGS_KEY } from '../constants/storageKeys';
+import { selectNotificationPlan } from '../selectors/notificationPlanSelectors';
 import { COLLECTION_DEFINITIONS } from '../stores/collectionDefinitions';
 import { createQuarantineKey } from '../stores/createQuarantineStore';
 import { splitIntoPartitions, writePartition } from '../stores/partitionWriter';
 import { createProgressReporter } from '../utils/progressReporter';
-import { removeLeftoverGenerations } from './storageActions';
+import {
+  reloadReplacedData,
+  removeLeftoverGenerations,
+} from './storageActions';
 
 function mergeSettings(backup, { appLock, onboarded, lastOpenedAt }) {
   return {
@@ -43,15 +47,23 @@ async function writeGeneration({ database, stores }, backup, onProgress) {
   return generation;
 }
 
+async function rescheduleNotifications({ stores, notificationScheduler }) {
+  await notificationScheduler.cancelAllNotifications();
+  await notificationScheduler.syncNotifications();
+  // On a new device, no reminder switch has requested the permission yet.
+  if (selectNotificationPlan(stores, Date.now()).pending.length > 0) {
+    await notificationScheduler.requestPermission();
+  }
+}
+
 /** Replaces all data with `backup`, a `parseBackup` result. If it rejects, nothing changed. */
 export async function restoreBackup(runtime, backup, onProgress) {
   try {
     const generation = await writeGeneration(runtime, backup, onProgress);
     generation.activate();
-    runtime.reloadStores();
+    reloadReplacedData(runtime);
   } finally {
     removeLeftoverGenerations(runtime);
   }
-  await runtime.notificationScheduler.cancelAllNotifications();
-  await runtime.notificationScheduler.syncNotifications();
+  await rescheduleNotifications(runtime);
 }

@@ -33,6 +33,13 @@ export async function removeStaleExports({ services }) {
   }
 }
 
+/** Reloads the stores, and drops the toast and the message, which refer to the replaced data. */
+export function reloadReplacedData({ stores, reloadStores }) {
+  reloadStores();
+  stores.toast.hideToast();
+  stores.notificationStatus.setState({ message: null });
+}
+
 /** Removes every stored value, cache file and notification, and keeps only `onboarded`. */
 export async function deleteAllData(runtime) {
   const { database, notificationScheduler, services } = runtime;
@@ -41,7 +48,7 @@ export async function deleteAllData(runtime) {
     database.writeText(SETTINGS_KEY, JSON.stringify({ onboarded: true }));
   } finally {
     // The storage may be empty even after a throw, so memory and the device must follow it.
-    runtime.reloadStores();
+    reloadReplacedData(runtime);
     await Promise.all([
       notificationScheduler.cancelAllNotifications(),
       services.fileSystem.removeExportedFiles({ minAgeMs: 0 }),

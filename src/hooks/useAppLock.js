@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { useStore } from 'zustand';
 import { lockApp, unlockApp } from '../actions/lockActions';
 import { MS_PER_MINUTE } from '../constants/time';
 import { useRuntime } from '../context/RuntimeContext';
 import { useAppStateChange } from './useAppState';
+import { useIsLocked } from './useIsLocked';
 import { useSetting } from './useSetting';
 
 // Without a limit, an app left with its share sheet open would never lock.
@@ -23,7 +23,7 @@ export function useAppLock() {
   const runtime = useRuntime();
   const { lock } = runtime.stores;
   const isEnabled = useSetting('appLock');
-  const isLocked = useStore(lock, state => state.isLocked);
+  const isLocked = useIsLocked();
   const [isActive, setIsActive] = useState(true);
   const [lastResult, setLastResult] = useState(null);
   const isPromptOpen = useRef(false);

@@ -9,6 +9,7 @@ import {
   runToCompletion,
 } from '../support/backups';
 import { buildHabit, buildTask } from '../support/builders';
+import { createSyncedRuntime } from '../support/notifications';
 import { createTestRuntime, restartRuntime } from '../support/runtime';
 
 function createRuntimeWithOldData() {
@@ -182,3 +183,23 @@ test('a restore replaces the pending reminders', async () => {
   expect(pendingText).toContain('Walk outside');
   expect(pendingText).not.toContain('Stretch');
 });
+
+test.each([
+  ['with reminders asks', buildBackupText(), 'granted'],
+  [
+    'without reminders does not ask',
+    '{"app":"amble","schemaVersion":1}',
+    'undetermined',
+  ],
+])(
+  'a restore %s for the notification permission',
+  async (_, text, expected) => {
+    const { runtime, notifier } = await createSyncedRuntime({
+      device: { permission: 'undetermined' },
+    });
+
+    await restoreText(runtime, text);
+
+    expect(await notifier.permission()).toBe(expected);
+  },
+);
