@@ -70,6 +70,9 @@ const MAIN_SCREENS = {
   [ROUTES.about]: AboutScreen,
 };
 
+// Without `presentation`, iOS presents a screen above a sheet as a modal, over the lock screen.
+const SCREEN_OPTIONS = { headerShown: false, presentation: 'card' };
+
 const SHEET_OPTIONS = {
   presentation: 'transparentModal',
   animation: 'fade',
@@ -80,7 +83,7 @@ const RootStack = () => {
   const animation = useReducedMotion() ? 'fade' : 'default';
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

@@ -29,8 +29,9 @@ const ToastHost = ({ navigationRef }) => {
   if (!toast || isLocked) {
     return null;
   }
+  // iOS stacks the overlay and modals in mount order, so each toast mounts its own overlay.
   return (
-    <WindowOverlay>
+    <WindowOverlay key={toast.id}>
       <KeyboardStickyView
         enabled={!isSheetOpen}
         offset={keyboardOffset}
@@ -40,7 +41,6 @@ const ToastHost = ({ navigationRef }) => {
         ]}
       >
         <Toast
-          key={toast.id}
           message={toast.message}
           action={toast.action}
           onHide={stores.toast.hideToast}
