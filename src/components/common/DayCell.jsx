@@ -29,16 +29,18 @@ const DayCell = ({ variant, icon, text, isLarge, ...controlProps }) => {
       className="h-11 flex-1 items-center justify-center"
       {...controlProps}
     >
-      <View
-        className={`aspect-square w-[88%] ${isLarge ? 'max-w-11' : 'max-w-9'} items-center justify-center rounded-full border ${VARIANT_CLASSES[variant]}`}
-      >
-        {icon ? (
-          <Icon icon={icon} color={color} size={isLarge ? 20 : 15} />
-        ) : (
-          <AppText variant="cell" color={color}>
-            {text}
-          </AppText>
-        )}
+      <View className={`w-[88%] ${isLarge ? 'max-w-11' : 'max-w-9'}`}>
+        <View
+          className={`aspect-square items-center justify-center rounded-full border ${VARIANT_CLASSES[variant]}`}
+        >
+          {icon ? (
+            <Icon icon={icon} color={color} size={isLarge ? 20 : 15} />
+          ) : (
+            <AppText variant="cell" color={color}>
+              {text}
+            </AppText>
+          )}
+        </View>
       </View>
     </Control>
   );

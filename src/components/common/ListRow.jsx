@@ -28,7 +28,7 @@ const ListRow = ({
   ...controlProps
 }) => {
   // With large text, a wide trailing control wraps below the body.
-  const bodyClassName = `min-h-14 min-w-0 shrink grow flex-row items-center gap-3 py-2.5 ${useIsLargeText() ? 'basis-44' : 'basis-24'}`;
+  const bodyClassName = `min-h-14 min-w-0 grow flex-row items-center gap-3 py-2.5 ${useIsLargeText() ? 'basis-44' : 'basis-24'}`;
   const content = (
     <>
       {leading}

@@ -1,18 +1,20 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { TRANSITION_DURATION_MS } from '../../constants/tokens';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from './AppText';
 import Control from './Control';
 
 const VISIBLE_DURATION_MS = 5000;
 
 const Toast = ({ message, action, onHide }) => {
+  useAnnouncement(message);
+
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timeoutId = setTimeout(onHide, VISIBLE_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [message, onHide]);
+  }, [onHide]);
 
   const handleActionPress = () => {
     onHide();
@@ -26,7 +28,7 @@ const Toast = ({ message, action, onHide }) => {
           role="alert"
           variant="bodyMedium"
           color="onToast"
-          className="shrink grow basis-32 px-2.5 py-[15px]"
+          className="grow basis-32 px-2.5 py-[15px]"
         >
           {message}
         </AppText>

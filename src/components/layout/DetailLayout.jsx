@@ -8,6 +8,12 @@ import BottomBar from './BottomBar';
 import HeaderActions from './HeaderActions';
 import Page from './Page';
 
+// Free space first widens the Back side to match the actions, which centres the title.
+const SIDE_CLASSES = {
+  narrow: { back: 'max-w-[68px]', actions: 'min-w-[68px]' },
+  wide: { back: 'max-w-[112px]', actions: 'min-w-[112px]' },
+};
+
 /**
  * A screen above the tabs. `children` is a `PageScrollView` or a `GroupedList`.
  * `headerAction` and `primaryAction` are optional `Button` props, and
@@ -21,13 +27,13 @@ const DetailLayout = ({
   children,
 }) => {
   const navigation = useNavigation();
-  const sideClass =
-    headerAction && headerIconAction ? 'min-w-[112px]' : 'min-w-[68px]';
+  const sideClasses =
+    headerAction && headerIconAction ? SIDE_CLASSES.wide : SIDE_CLASSES.narrow;
 
   return (
     <Page>
       <View className="flex-row flex-wrap items-center justify-end gap-x-1 px-4 py-2">
-        <View className={sideClass}>
+        <View className={`grow-[99] ${sideClasses.back}`}>
           <IconButton
             icon={faArrowLeft}
             label="Back"
@@ -38,14 +44,14 @@ const DetailLayout = ({
           role="heading"
           variant="navigationTitle"
           numberOfLines={2}
-          className="min-w-0 shrink grow basis-12 text-center"
+          className="min-w-0 grow basis-20 text-center"
         >
           {title}
         </AppText>
         <HeaderActions
           iconAction={headerIconAction}
           action={headerAction}
-          className={sideClass}
+          className={sideClasses.actions}
         />
       </View>
       {children}

@@ -29,9 +29,7 @@ const EditorLayout = ({
   const handleSave = () => {
     // The invalid field may be scrolled out of view.
     const onInvalid = () => toast.showToast('Check the marked field to save');
-    if (form.submitForm({ onInvalid })) {
-      form.closeForm();
-    }
+    form.closeFormOnSuccess(form.submitForm({ onInvalid }));
   };
 
   return (

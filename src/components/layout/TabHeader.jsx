@@ -2,9 +2,10 @@ import { View } from 'react-native';
 import AppText from '../common/AppText';
 import HeaderActions from './HeaderActions';
 
+// Margins, because Yoga swaps the top and bottom padding of a wrap-reverse row.
 const TabHeader = ({ title, subtitle, iconAction, action }) => (
-  <View className="flex-row flex-wrap-reverse items-center justify-end gap-x-3 pb-1 pl-1 pt-2">
-    <View className="shrink grow">
+  <View className="mb-1 mt-2 flex-row flex-wrap-reverse items-center justify-end gap-x-3 pl-1">
+    <View className="max-w-full grow">
       <AppText role="heading" variant="title">
         {title}
       </AppText>
