@@ -13,7 +13,8 @@ const VARIANT_CLASSES = {
   captionBold: 'font-sans-semibold text-caption',
 };
 
-// For text inside a shape of fixed size: a ring, a day cell, a tab.
+// For text inside a shape of fixed size: a ring, a day cell, a tab. It does not scale,
+// because Android applies `maxFontSizeMultiplier` to the font size but not to the line height.
 const FIXED_VARIANT_CLASSES = {
   timer: 'font-sans-medium text-timer',
   display: 'font-sans-bold text-display',
@@ -44,7 +45,8 @@ const AppText = ({
   ...textProps
 }) => (
   <Text
-    maxFontSizeMultiplier={variant in FIXED_VARIANT_CLASSES ? 1.1 : 2}
+    allowFontScaling={variant in VARIANT_CLASSES}
+    maxFontSizeMultiplier={2}
     className={`${VARIANT_CLASSES[variant] ?? FIXED_VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
     {...textProps}
   />

@@ -1,13 +1,10 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import Landscape from '../artwork/Landscape';
 import AppText from './AppText';
 
 /** The landscape, `title` and `message` that mark a finished activity. It announces `title`. */
 const CompletionMessage = ({ title, message, artworkClassName }) => {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { usePalette } from '../../context/PaletteContext';
 
 const VARIANT_CLASSES = {
@@ -11,6 +11,7 @@ const AppTextInput = ({
   label,
   onChange,
   variant = 'body',
+  isMuted,
   className = '',
   ...inputProps
 }) => {
@@ -21,11 +22,12 @@ const AppTextInput = ({
       onChangeText={onChange}
       placeholderTextColor={colors.foregroundMuted}
       cursorColor={colors.accent}
-      selectionColor={colors.accentSoft}
+      // iOS ignores `cursorColor` and draws the caret in `selectionColor`.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : colors.accentSoft}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={2}
       textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-      className={`text-foreground ${VARIANT_CLASSES[variant]} ${className}`}
+      className={`${isMuted ? 'text-foreground-muted' : 'text-foreground'} ${VARIANT_CLASSES[variant]} ${className}`}
       {...inputProps}
     />
   );

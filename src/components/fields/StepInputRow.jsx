@@ -4,7 +4,14 @@ import IconButton from '../common/IconButton';
 import AppTextInput from './AppTextInput';
 
 /** One editable step. A step that mounts empty was just added, so it takes the focus. */
-const StepInputRow = ({ index, value, onChange, onRemove, leadingControl }) => (
+const StepInputRow = ({
+  index,
+  value,
+  isMuted,
+  onChange,
+  onRemove,
+  leadingControl,
+}) => (
   <View className="flex-row items-center gap-3 pl-4 pr-1">
     {leadingControl}
     <AppTextInput
@@ -15,6 +22,7 @@ const StepInputRow = ({ index, value, onChange, onRemove, leadingControl }) => (
       submitBehavior="blurAndSubmit"
       returnKeyType="done"
       value={value}
+      isMuted={isMuted}
       onChange={onChange}
       className="min-h-11 min-w-0 flex-1 px-0 py-[11px]"
     />

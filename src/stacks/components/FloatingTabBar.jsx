@@ -3,7 +3,7 @@ import { faHourglassHalf } from '@fortawesome/free-solid-svg-icons/faHourglassHa
 import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import Control from '../../components/common/Control';
 import Icon from '../../components/common/Icon';
@@ -19,12 +19,17 @@ const TAB_ICONS = {
   [TABS.insights]: faChartSimple,
 };
 
+// iOS maps 'tablist' to no trait, and Android throws for 'tabbar'.
+const ROLE_PROPS =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 const FloatingTabBar = ({ state, navigation }) => {
   const { shadows } = usePalette();
   return (
     <BottomBar>
       <View
-        role="tablist"
+        {...ROLE_PROPS}
+        collapsable={false}
         className="h-[60px] flex-1 flex-row rounded-full bg-surface p-1"
         style={shadows.floating}
       >
