@@ -16,10 +16,14 @@ export function useBackupExport() {
     }
     abortController.current = new AbortController();
     const { signal } = abortController.current;
-    const onProgress = progress => setState({ status: 'running', progress });
-    onProgress(0);
+    const handleProgress = progress =>
+      setState({ status: 'running', progress });
+    handleProgress(0);
     try {
-      const result = await shareBackup(runtime, { onProgress, signal });
+      const result = await shareBackup(runtime, {
+        onProgress: handleProgress,
+        signal,
+      });
       setState({ status: result ? 'shared' : 'idle', ...result });
     } catch {
       setState({ status: 'failed' });

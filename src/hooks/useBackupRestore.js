@@ -34,10 +34,11 @@ export function useBackupRestore() {
 
   async function writeBackup() {
     const { toast } = runtime.stores;
-    const onProgress = progress => setState({ status: 'writing', progress });
-    onProgress(0);
+    const handleProgress = progress =>
+      setState({ status: 'writing', progress });
+    handleProgress(0);
     try {
-      await restoreBackup(runtime, state.backup, onProgress);
+      await restoreBackup(runtime, state.backup, handleProgress);
       toast.showToast('Your data is restored');
       return { status: 'restored', progress: 1 };
     } catch {

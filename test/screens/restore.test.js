@@ -8,6 +8,7 @@ import {
 import { buildTask } from '../support/builders';
 import { toTimestamp } from '../support/clock';
 import { listControlNames, pressButton } from '../support/interactions';
+import { createTestRuntime } from '../support/runtime';
 import { chooseBackupFile } from '../support/settingsInteractions';
 
 async function previewFile(text = buildBackupText(), fileOverrides) {
@@ -56,6 +57,15 @@ test('the preview exports the current data', async () => {
   await pressButton('Export');
 
   expect(services.fileSystem.getSharedFiles()[0].text).toContain('Buy stamps');
+});
+
+test('the preview offers an export when only unreadable data would be replaced', async () => {
+  const runtime = createTestRuntime();
+  runtime.stores.quarantine.addValue({ key: 'tasks/open', text: '[{' });
+
+  await chooseBackupFile(await renderRuntime(runtime), buildBackupText());
+
+  expect(screen.getByText('Export current data first')).toBeOnTheScreen();
 });
 
 test('cancelling the picker keeps the preview', async () => {

@@ -3,7 +3,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import Button from '../common/Button';
 import Caption from '../common/Caption';
 
-/** Sits under a reminder switch. `permission` is 'denied' or 'undetermined'. */
+/** Rendered below a reminder switch. `permission` is 'denied' or 'undetermined'. */
 const ReminderPermissionNote = ({ permission }) => {
   const { openSystemSettings, requestPermission } =
     useRuntime().notificationScheduler;

@@ -5,6 +5,7 @@ import Logo from '../../components/artwork/Logo';
 import Button from '../../components/common/Button';
 import MessageLayout from '../../components/layout/MessageLayout';
 import { AUTHENTICATION_MESSAGES } from '../../constants/lockMessages';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 // Returning true stops the navigator from popping the screens under the lock.
 function handleBackPress() {
@@ -13,6 +14,9 @@ function handleBackPress() {
 }
 
 const LockScreen = ({ lastResult, onUnlock }) => {
+  const failureMessage = AUTHENTICATION_MESSAGES[lastResult];
+  useAnnouncement(failureMessage);
+
   // A focused field would keep accepting input, and the keyboard would suggest its words.
   useEffect(() => {
     Keyboard.dismiss();
@@ -33,10 +37,7 @@ const LockScreen = ({ lastResult, onUnlock }) => {
     <MessageLayout
       artwork={<Logo size={88} />}
       title="Amble is locked"
-      message={
-        AUTHENTICATION_MESSAGES[lastResult] ??
-        'Everything is where you left it.'
-      }
+      message={failureMessage ?? 'Everything is where you left it.'}
     >
       <Button label="Unlock" icon={faFingerprint} onPress={onUnlock} />
     </MessageLayout>

@@ -58,7 +58,7 @@ const QuietHoursScreen = () => {
           message={
             isEnabled
               ? `Reminders in these hours wait until ${formatTime(quietHours.quietEnd, locale)}.`
-              : 'Choose hours when reminders wait instead of ringing.'
+              : 'Choose the hours when reminders wait.'
           }
         />
         <Field error={error}>

@@ -13,6 +13,15 @@ import ExactAlarmNotice from './components/ExactAlarmNotice';
 import PermissionCard from './components/PermissionCard';
 import UpcomingReminders from './components/UpcomingReminders';
 
+function getMedicationNamesHint(appLock, showMedicationNames) {
+  if (appLock) {
+    return 'While app lock is on, reminders show no names at all.';
+  }
+  return showMedicationNames
+    ? 'Anyone who sees your lock screen can read them.'
+    : 'Dose reminders leave out names, for privacy.';
+}
+
 const RemindersScreen = () => {
   const permission = useSelector(selectNotificationPermission);
   const showMedicationNames = useSetting('showMedicationNames');
@@ -24,13 +33,7 @@ const RemindersScreen = () => {
       <PageScrollView>
         {permission && <PermissionCard permission={permission} />}
         <ExactAlarmNotice />
-        <Field
-          hint={
-            appLock
-              ? 'While app lock is on, reminders show no names at all.'
-              : 'Medication names may be seen on your lock screen.'
-          }
-        >
+        <Field hint={getMedicationNamesHint(appLock, showMedicationNames)}>
           <Card>
             <SwitchRow
               icon={faCapsules}

@@ -16,7 +16,7 @@ import ParagraphRow from './components/ParagraphRow';
 import SettingsGroup from './components/SettingsGroup';
 
 const AboutScreen = () => (
-  <DetailLayout title="About and privacy">
+  <DetailLayout title="About">
     <PageScrollView>
       <View className="items-center py-2">
         <Logo size={72} />

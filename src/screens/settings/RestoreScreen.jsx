@@ -11,6 +11,7 @@ import ProgressBar from '../../components/common/ProgressBar';
 import DetailLayout from '../../components/layout/DetailLayout';
 import MessageLayout from '../../components/layout/MessageLayout';
 import PageScrollView from '../../components/layout/PageScrollView';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackupRestore } from '../../hooks/useBackupRestore';
 import { useResetToToday } from '../../hooks/useResetToToday';
 import BackupPreview from './components/BackupPreview';
@@ -27,6 +28,8 @@ const RestoreScreen = () => {
     replaceData,
   } = useBackupRestore();
   const resetToToday = useResetToToday();
+  const refusalMessage = status === 'refused' && describeRestoreError(error);
+  useAnnouncement(refusalMessage);
 
   // A record saved elsewhere in the app during the write would be replaced unseen.
   usePreventRemove(status === 'writing', () => {});
@@ -63,7 +66,7 @@ const RestoreScreen = () => {
             <EmptyState
               icon={faClockRotateLeft}
               title="Pick up where you left off"
-              message="Choose a file that you exported from Amble. Its name starts with amble-backup."
+              message="Choose the amble-backup file that you exported from this phone or another."
             />
             <Notice>
               You'll see what is in the file before anything changes.
@@ -81,7 +84,7 @@ const RestoreScreen = () => {
               icon={faFileCircleQuestion}
               tone="amber"
               title="This file can't be restored"
-              message={describeRestoreError(error)}
+              message={refusalMessage}
             />
             <Notice>Nothing on this phone has changed.</Notice>
           </View>

@@ -16,7 +16,7 @@ import { getCalendarDate } from '../../../utils/dateKeys';
 import { joinDetails } from '../../../utils/textFormat';
 
 const SOURCE_ICONS = {
-  task: { icon: faListCheck, tone: 'indigo' },
+  task: { icon: faListCheck, tone: 'accent' },
   habit: { icon: faSeedling, tone: 'accent' },
   routine: { icon: faMugHot, tone: 'amber' },
   med: { icon: faCapsules, tone: 'teal' },

@@ -26,7 +26,7 @@ const UpcomingReminders = ({ isPermitted }) => {
     );
   }
   return (
-    <Section title={isPermitted ? 'Coming up' : 'Once they are on'}>
+    <Section title={isPermitted ? 'Coming up' : 'Once notifications are on'}>
       <RowGroup>
         {deliveries.map(delivery => (
           <UpcomingReminderRow key={delivery.id} delivery={delivery} />

@@ -8,7 +8,10 @@ import Notice from '../../../components/common/Notice';
 import { useLocale } from '../../../hooks/useLocale';
 import { useSelector } from '../../../hooks/useSelector';
 import { useSheet } from '../../../hooks/useSheet';
-import { selectHasAnyRecord } from '../../../selectors/backupSelectors';
+import {
+  selectHasAnyRecord,
+  selectQuarantineCount,
+} from '../../../selectors/backupSelectors';
 import { formatInstantTime } from '../../../utils/dateFormat';
 import { getCalendarDate } from '../../../utils/dateKeys';
 import { formatInteger } from '../../../utils/textFormat';
@@ -30,7 +33,8 @@ const BackupPreview = ({ backup, hasWriteFailed, onChooseFile }) => {
   const { exportedAt } = backup;
   const locale = useLocale();
   const openSheet = useSheet();
-  const hasCurrentData = useSelector(selectHasAnyRecord);
+  const hasAnyRecord = useSelector(selectHasAnyRecord);
+  const quarantineCount = useSelector(selectQuarantineCount);
   const counts = listCounts(backup);
 
   return (
@@ -62,7 +66,7 @@ const BackupPreview = ({ backup, hasWriteFailed, onChooseFile }) => {
           try again.
         </Notice>
       )}
-      {hasCurrentData && (
+      {(hasAnyRecord || quarantineCount > 0) && (
         <>
           <Notice>
             Restoring replaces everything that is in Amble now, and can't be

@@ -19,7 +19,7 @@ const TimerLengthsSheet = ({ onClose }) => {
   return (
     <SheetPanel
       title="Focus and break"
-      message="The lengths that a new session starts with."
+      message="Each new session starts with these."
       onClose={onClose}
     >
       <View className="-mx-3">
