@@ -33,9 +33,24 @@ module.exports = [
     steps: [...OPEN_QUIET_HOURS, ['switch', 'Quiet hours']],
   },
   {
+    name: 'quiet-hours-invalid',
+    scenarios: ['empty'],
+    steps: [
+      ...OPEN_QUIET_HOURS,
+      ['switch', 'Quiet hours'],
+      ['button', /^Quiet until,/],
+      ['textbox', 'Time', '22:00'],
+      ['button', 'Done'],
+    ],
+  },
+  {
     name: 'reminder-switch-denied',
     scenarios: ['sample'],
     query: 'notifications=denied',
-    steps: [['button', /^Call the dentist,/]],
+    steps: [
+      ['button', /^Call the dentist,/],
+      page =>
+        page.getByText('Repeat', { exact: true }).scrollIntoViewIfNeeded(),
+    ],
   },
 ];
