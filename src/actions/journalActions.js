@@ -1,5 +1,4 @@
 import { getTimestamp } from '../utils/dateKeys';
-import { removeWithUndo } from './recordActions';
 
 export function saveJournalEntry({ stores }, values) {
   return stores.journalEntries.saveRecord({
@@ -9,14 +8,23 @@ export function saveJournalEntry({ stores }, values) {
 }
 
 /** Deletes `entry` together with the draft `draftId` of its unsaved edits. */
-export function deleteJournalEntry({ stores }, entry, draftId) {
-  return stores.drafts.removeDraft(draftId, () =>
-    removeWithUndo(stores.journalEntries, entry),
-  );
+export function deleteJournalEntry(
+  { stores: { drafts, journalEntries } },
+  entry,
+  draftId,
+) {
+  const draftValues = drafts.getDraft(draftId) ?? null;
+  drafts.removeDraft(draftId, () => journalEntries.removeRecord(entry));
+  return {
+    undo() {
+      journalEntries.saveRecord(entry);
+      drafts.updateDraft(draftId, draftValues);
+    },
+  };
 }
 
 export function discardJournalDraft({ stores: { drafts } }, draftId) {
-  const values = drafts.getDraft(draftId);
+  const draftValues = drafts.getDraft(draftId) ?? null;
   drafts.removeDraft(draftId);
-  return { undo: () => drafts.updateDraft(draftId, values) };
+  return { undo: () => drafts.updateDraft(draftId, draftValues) };
 }

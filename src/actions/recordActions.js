@@ -14,7 +14,7 @@ export function updateWithUndo(collection, record, changes) {
   );
   return {
     undo() {
-      const currentRecord = collection.findById(record.id);
+      const currentRecord = collection.findLoadedById(record.id);
       if (currentRecord) {
         collection.saveRecord({ ...currentRecord, ...previousValues });
       }

@@ -9,4 +9,5 @@ export const ACTIVE_GENERATION_KEY = 'activeGeneration';
 export const SETTINGS_KEY = 'settings';
 export const TRANSACTION_LOG_KEY = 'transactionLog';
 export const PRESS_LOG_KEY = 'pressedNotificationIds';
+export const DEFERRED_PRESSES_KEY = 'deferredPresses';
 export const QUARANTINE_DIRECTORY = 'quarantine';

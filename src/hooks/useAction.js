@@ -3,16 +3,25 @@ import { SAVE_ERROR_MESSAGE } from '../constants/messages';
 import { useRuntime } from '../context/RuntimeContext';
 import { StorageWriteError } from '../stores/StorageWriteError';
 
-function runWithErrorToast(toast, runAction) {
+function runWithErrorToast(toast, runAction, retryAction) {
   try {
     return runAction() ?? {};
   } catch (error) {
     if (!(error instanceof StorageWriteError)) {
       console.error(error);
     }
-    toast.showToast(SAVE_ERROR_MESSAGE);
+    toast.showToast(SAVE_ERROR_MESSAGE, retryAction);
     return null;
   }
+}
+
+/** A failed `undo` is offered again, as it may hold the only copy of a deleted record. */
+function createUndoAction(toast, undo) {
+  const undoAction = {
+    label: 'Undo',
+    onPress: () => runWithErrorToast(toast, undo, undoAction),
+  };
+  return undoAction;
 }
 
 /**
@@ -30,10 +39,7 @@ export function useAction(action, successMessage) {
         action(runtime, ...parameters),
       );
       if (result && successMessage) {
-        const undoAction = result.undo && {
-          label: 'Undo',
-          onPress: () => runWithErrorToast(toast, result.undo),
-        };
+        const undoAction = result.undo && createUndoAction(toast, result.undo);
         toast.showToast(successMessage, undoAction);
       }
       return result;

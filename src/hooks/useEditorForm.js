@@ -1,6 +1,15 @@
 import { useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { useAction } from './useAction';
+import { useSelector } from './useSelector';
+
+function selectDraft({ drafts }, draftId) {
+  return draftId && drafts.getDraft(draftId);
+}
+
+function hasChanges(values, initialValues) {
+  return JSON.stringify(values) !== JSON.stringify(initialValues);
+}
 
 /**
  * Holds a form's values, validates them with `schema` and saves them with `action`.
@@ -20,9 +29,9 @@ export function useEditorForm({
   const [initialValues, setInitialValues] = useState(() =>
     getInitialValues(stores),
   );
-  const [changes, setChanges] = useState(
-    () => draftId && stores.drafts.getDraft(draftId),
-  );
+  const draft = useSelector(selectDraft, draftId);
+  // `changes` outlives the draft, so that a saved form keeps its text while it closes.
+  const [changes, setChanges] = useState(draft);
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const [isClosed, setIsClosed] = useState(false);
   const saveValues = useAction(
@@ -33,7 +42,7 @@ export function useEditorForm({
     successMessage,
   );
 
-  const values = { ...initialValues, ...changes };
+  const values = { ...initialValues, ...changes, ...draft };
   const fieldErrors = areErrorsVisible
     ? schema.safeParse(values).error?.flatten().fieldErrors
     : undefined;
@@ -41,7 +50,12 @@ export function useEditorForm({
   function updateValues(newChanges) {
     setChanges(current => ({ ...current, ...newChanges }));
     if (draftId) {
-      stores.drafts.updateDraft(draftId, { ...changes, ...newChanges });
+      const nextDraft = { ...stores.drafts.getDraft(draftId), ...newChanges };
+      const isChanged = hasChanges(
+        { ...initialValues, ...nextDraft },
+        initialValues,
+      );
+      stores.drafts.updateDraft(draftId, isChanged ? nextDraft : null);
     }
   }
 
@@ -92,7 +106,6 @@ export function useEditorForm({
     closeForm,
     closeFormOnSuccess,
     isClosed,
-    hasUnsavedChanges:
-      !draftId && JSON.stringify(values) !== JSON.stringify(initialValues),
+    hasUnsavedChanges: !draftId && hasChanges(values, initialValues),
   };
 }

@@ -15,7 +15,7 @@ export function selectJournalDrafts({ drafts }) {
     .listDraftIds()
     .filter(id => id.startsWith(DRAFT_ID_PREFIX))
     .map(id => drafts.getDraft(id))
-    .filter(draft => draft?.body.trim());
+    .filter(draft => draft.body.trim());
 }
 
 export function selectJournalPage(stores, minCount) {

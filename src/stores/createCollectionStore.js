@@ -42,7 +42,9 @@ export function createCollectionStore(
 
   /** Returns the record with `id`, parsing `partitionKeys` in order until it is found. */
   function findById(id, partitionKeys = [...getPartitionKeys()].reverse()) {
-    const loadedKey = getCache().findPartitionKey(id);
+    const loadedKey = readTracker.trackRead(() =>
+      getCache().findPartitionKey(id),
+    );
     for (const partitionKey of loadedKey ? [loadedKey] : partitionKeys) {
       const match = getPartition(partitionKey).find(record => record.id === id);
       if (match) {
@@ -56,7 +58,10 @@ export function createCollectionStore(
     transactionManager.submitChange(name, { partitionKey, id, record });
   }
 
-  /** Validates `values`, then inserts or replaces the record and returns it. */
+  /**
+   * Validates `values`, then inserts or replaces the record and returns it. A record can
+   * change partition only from a loaded one, so never save the result of `peekPartition`.
+   */
   function saveRecord(values) {
     const record = schema.parse(values);
     const partitionKey = getPartitionKey(record);
@@ -76,7 +81,7 @@ export function createCollectionStore(
     submitChange(partitionKey, record.id, null);
   }
 
-  function publishChanges(changedPartitions, changes) {
+  function updateState(changedPartitions, changes) {
     let { partitionKeys } = store.getState();
     changedPartitions.forEach((records, key) => {
       const isStored = records.length > 0;
@@ -101,7 +106,7 @@ export function createCollectionStore(
         `${name}/${partitionKey}`,
         records.length > 0 ? JSON.stringify(records) : null,
       ]),
-      publish: () => publishChanges(changedPartitions, changes),
+      updateState: () => updateState(changedPartitions, changes),
     };
   });
 

@@ -17,12 +17,12 @@ export function createDraftStore(context) {
     return store.getValue('unwrittenDrafts');
   }
 
-  /** Replaces the unwritten values of `id`, or drops them when `values` is undefined. */
-  function setUnwrittenValues(id, values) {
-    const otherDrafts = getUnwrittenDrafts().filter(draft => draft.id !== id);
-    store.setState({
-      unwrittenDrafts: values ? [...otherDrafts, { id, values }] : otherDrafts,
-    });
+  function listOtherUnwrittenDrafts(id) {
+    return getUnwrittenDrafts().filter(draft => draft.id !== id);
+  }
+
+  function clearUnwrittenDraft(id) {
+    store.setState({ unwrittenDrafts: listOtherUnwrittenDrafts(id) });
   }
 
   function getDraft(id) {
@@ -32,7 +32,16 @@ export function createDraftStore(context) {
 
   function listDraftIds() {
     const unwrittenIds = getUnwrittenDrafts().map(draft => draft.id);
-    return [...new Set([...collection.getPartitionKeys(), ...unwrittenIds])];
+    const ids = new Set([...collection.getPartitionKeys(), ...unwrittenIds]);
+    return [...ids].filter(getDraft);
+  }
+
+  function writeDraft(draft) {
+    if (draft.values) {
+      collection.saveRecord(draft);
+    } else {
+      collection.getPartition(draft.id).forEach(collection.removeRecord);
+    }
   }
 
   function flushDrafts() {
@@ -40,26 +49,29 @@ export function createDraftStore(context) {
     timeoutId = null;
     try {
       for (const draft of getUnwrittenDrafts()) {
-        collection.saveRecord(draft);
-        setUnwrittenValues(draft.id, undefined);
+        writeDraft(draft);
+        clearUnwrittenDraft(draft.id);
       }
     } catch {
       // The draft stays in `unwrittenDrafts`, so the next flush retries it.
     }
   }
 
+  /** Replaces the draft `id` with `values`, or removes it when `values` is null. */
   function updateDraft(id, values) {
-    setUnwrittenValues(id, values);
+    store.setState({
+      unwrittenDrafts: [...listOtherUnwrittenDrafts(id), { id, values }],
+    });
     timeoutId ??= setTimeout(flushDrafts, WRITE_DELAY_MS);
   }
 
   /** Removes the draft `id` in one transaction with `writeRecords`, and returns its result. */
   function removeDraft(id, writeRecords) {
     const result = context.transactionManager.runTransaction(() => {
-      collection.getPartition(id).forEach(collection.removeRecord);
+      writeDraft({ id, values: null });
       return writeRecords?.();
     });
-    setUnwrittenValues(id, undefined);
+    clearUnwrittenDraft(id);
     return result;
   }
 

@@ -28,7 +28,7 @@ export function createSettingsStore({
     );
     return {
       entries: [[SETTINGS_KEY, JSON.stringify(settings)]],
-      publish: () => store.setState(settings),
+      updateState: () => store.setState(settings),
     };
   });
 

@@ -4,7 +4,7 @@ import { TRANSACTION_LOG_KEY } from '../constants/storageKeys';
  * Makes writes atomic on a storage that has no transactions.
  *
  * A participant is a function `prepareCommit(changes)` that returns the
- * `[key, text]` entries to write and a `publish` function that updates memory.
+ * `[key, text]` entries to write and `updateState`, which applies them in memory.
  * A commit of one entry is one write. A commit of several first writes its changes
  * to a write-ahead log. Once that write returns the commit stands: entries that
  * are not written are retried before the next commit and at the next launch.
@@ -54,7 +54,7 @@ export function createTransactionManager(database, quarantine) {
       database.writeText(TRANSACTION_LOG_KEY, JSON.stringify(changesByName));
       writeLoggedEntries(entries);
     }
-    commits.forEach(commit => commit.publish());
+    commits.forEach(commit => commit.updateState());
   }
 
   /**
@@ -91,7 +91,7 @@ export function createTransactionManager(database, quarantine) {
     const commits = quarantine.readJson(TRANSACTION_LOG_KEY, prepareCommits);
     if (commits) {
       writeLoggedEntries(commits.flatMap(commit => commit.entries));
-      commits.forEach(commit => commit.publish());
+      commits.forEach(commit => commit.updateState());
     }
   }
 

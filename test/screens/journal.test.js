@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp, restartApp, setAppState } from '../support/app';
+import {
+  advanceTime,
+  renderApp,
+  restartApp,
+  setAppState,
+} from '../support/app';
 import { buildJournalEntry } from '../support/builders';
 import { toTimestamp } from '../support/clock';
 import {
@@ -117,4 +122,39 @@ test('Undo restores a discarded draft', async () => {
   await pressButton('Undo');
 
   expect(screen.getByText('Half a thought')).toBeOnTheScreen();
+});
+
+test('an edit that is typed back to the saved text leaves no draft', async () => {
+  await openJournal([buildJournalEntry({ body: 'Saved text' })]);
+  await writeEntry(/Saved text/, 'Saved text!');
+  await advanceTime(400);
+  await enterText('Your entry', 'Saved text');
+
+  await pressButton('Back');
+
+  expect(screen.queryByText('Continue your edit')).toBeNull();
+});
+
+test('Undo restores a deleted entry with its unsaved edit', async () => {
+  await openJournal([buildJournalEntry({ body: 'Saved text' })]);
+  await writeEntry(/Saved text/, 'Unsaved edit');
+  await pressButton('Delete entry');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('Saved text')).toBeOnTheScreen();
+  expect(screen.getByText('Unsaved edit')).toBeOnTheScreen();
+});
+
+test('Undo restores a discarded draft into the reopened editor', async () => {
+  await openJournal();
+  await writeEntry('New entry', 'Half a thought');
+  await pressButton('Discard draft');
+  await pressButton('New entry');
+
+  await pressButton('Undo');
+
+  expect(screen.getByLabelText('Your entry')).toHaveDisplayValue(
+    'Half a thought',
+  );
 });

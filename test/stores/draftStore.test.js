@@ -1,3 +1,4 @@
+import { buildTask } from '../support/builders';
 import { createTestRuntime, restartRuntime } from '../support/runtime';
 
 test('rapid updates cause one write', () => {
@@ -25,4 +26,28 @@ test('a failed draft write is retried by the next flush', () => {
   expect(restartRuntime(runtime).stores.drafts.getDraft('capture')).toEqual({
     text: 'a',
   });
+});
+
+test('an update to null removes the stored draft', () => {
+  const { stores, services } = createTestRuntime();
+  stores.drafts.updateDraft('capture', { text: 'a' });
+  stores.drafts.flushDrafts();
+
+  stores.drafts.updateDraft('capture', null);
+  stores.drafts.flushDrafts();
+
+  expect(services.storage.get('g1/drafts/capture')).toBeUndefined();
+});
+
+test('a draft is kept when the write that replaces it fails', () => {
+  const { stores, services } = createTestRuntime();
+  stores.drafts.updateDraft('capture', { text: 'a' });
+  services.storage.failWrites();
+
+  expect(() =>
+    stores.drafts.removeDraft('capture', () =>
+      stores.tasks.saveRecord(buildTask()),
+    ),
+  ).toThrow('Storage write failed');
+  expect(stores.drafts.getDraft('capture')).toEqual({ text: 'a' });
 });

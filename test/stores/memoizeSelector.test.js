@@ -38,3 +38,15 @@ test('a shallowly equal result keeps its identity', () => {
 
   expect(getScores()).toBe(firstResult);
 });
+
+test('a selector that found no loaded record reruns when it is saved', () => {
+  const { stores, memoizeSelector } = createTestRuntime();
+  const getScore = memoizeSelector(
+    () => stores.moodEntries.findLoadedById('mood')?.score,
+  );
+  getScore();
+
+  stores.moodEntries.saveRecord(buildMoodEntry({ id: 'mood', score: 2 }));
+
+  expect(getScore()).toBe(2);
+});

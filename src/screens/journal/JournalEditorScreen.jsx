@@ -38,9 +38,10 @@ const JournalEditorScreen = ({ route }) => {
   const discardDraft = useAction(discardJournalDraft, 'Draft discarded');
   const form = useEditorForm({
     schema: journalEntrySchema,
-    getInitialValues: ({ journalEntries }) =>
-      (entryId && journalEntries.findById(entryId)) ||
-      createEntryValues(promptId),
+    getInitialValues: ({ journalEntries }) => {
+      const entry = entryId && journalEntries.findById(entryId);
+      return { ...(entry ?? createEntryValues(promptId)), entryId };
+    },
     action: saveJournalEntry,
     successMessage: 'Entry saved',
     draftId,
@@ -53,17 +54,10 @@ const JournalEditorScreen = ({ route }) => {
   const handleBodyChange = body =>
     form.updateValues({ body, entryId, promptId: values.promptId });
 
-  const handleDiscard = () => {
-    if (discardDraft(draftId)) {
-      form.closeForm();
-    }
-  };
+  const handleDiscard = () => form.closeFormOnSuccess(discardDraft(draftId));
 
-  const handleDelete = () => {
-    if (deleteEntry(initialValues, draftId)) {
-      form.closeForm();
-    }
-  };
+  const handleDelete = () =>
+    form.closeFormOnSuccess(deleteEntry(initialValues, draftId));
 
   return (
     <EditorLayout form={form} title={entryId ? 'Edit entry' : 'New entry'}>
