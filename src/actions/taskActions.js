@@ -4,6 +4,7 @@ import {
   getRescheduledDates,
 } from '../domain/taskRecurrence';
 import {
+  selectOpenTask,
   selectOpenTasks,
   selectPastDueTasks,
 } from '../selectors/taskSelectors';
@@ -29,20 +30,22 @@ export function saveTask({ stores }, values) {
 
 /** Completes the task and creates the next instance of a repeating one. Does nothing unless it is open. */
 export function completeTask(runtime, taskId) {
-  const { tasks, clock } = runtime.stores;
-  const task = selectOpenTasks(runtime.stores).find(({ id }) => id === taskId);
+  const { tasks, settings } = runtime.stores;
+  const task = selectOpenTask(runtime.stores, taskId);
   if (!task) {
     return undefined;
   }
-  const { nowMs, today } = clock.readCurrentTime();
-  const doneAt = getTimestamp(nowMs);
-  return transactWithUndo(runtime, () => [
-    updateWithUndo(tasks, task, { status: 'done', doneAt }),
+  const changes = { status: 'done', doneAt: getTimestamp() };
+  const nextInstance =
     task.recurrence &&
-      insertWithUndo(
-        tasks,
-        createNextInstance(task, { id: createId(), createdAt: doneAt, today }),
-      ),
+    createNextInstance(
+      { ...task, ...changes },
+      createId(),
+      settings.getValue('dayStartHour'),
+    );
+  return transactWithUndo(runtime, () => [
+    updateWithUndo(tasks, task, changes),
+    nextInstance && insertWithUndo(tasks, nextInstance),
   ]);
 }
 
@@ -50,41 +53,41 @@ export function completeTask(runtime, taskId) {
  * Reopens the done `task`. A series keeps one open instance: the task replaces its
  * unedited next instance, or else reopens as a one-off.
  */
-export function reopenTask({ stores, runTransaction }, task) {
+export function reopenTask(runtime, task) {
+  const { tasks, settings } = runtime.stores;
   const nextInstance =
     task.recurrence &&
     findUneditedNextInstance(
-      selectOpenTasks(stores),
+      selectOpenTasks(runtime.stores),
       task,
-      getLogicalDate(task.doneAt, stores.settings.getValue('dayStartHour')),
+      settings.getValue('dayStartHour'),
     );
-  runTransaction(() => {
-    if (nextInstance) {
-      stores.tasks.removeRecord(nextInstance);
-    }
-    stores.tasks.saveRecord({
-      ...task,
+  return transactWithUndo(runtime, () => [
+    nextInstance && removeWithUndo(tasks, nextInstance),
+    updateWithUndo(tasks, task, {
       status: 'open',
       doneAt: null,
       recurrence: nextInstance ? task.recurrence : null,
-    });
-  });
+    }),
+  ]);
 }
 
-export function deleteTask({ stores }, task) {
-  return removeWithUndo(stores.tasks, task);
+/** Undo restores the stored version of `task`, which a notification may have completed. */
+export function deleteTask({ stores: { tasks } }, task) {
+  return removeWithUndo(tasks, tasks.findLoadedById(task.id) ?? task);
 }
 
 /** Moves every open task that was due before today, limited to `energy` if given. */
 export function reschedulePastDueTasks(runtime, targetDate, energy = null) {
   const { stores } = runtime;
-  const currentTime = stores.clock.readCurrentTime();
+  const { today, nowMs } = stores.clock.readCurrentTime();
+  const dayStartHour = stores.settings.getValue('dayStartHour');
   return transactWithUndo(runtime, () =>
-    selectPastDueTasks(stores, currentTime.today, energy).map(task =>
+    selectPastDueTasks(stores, today, energy).map(task =>
       updateWithUndo(
         stores.tasks,
         task,
-        getRescheduledDates(task, targetDate, currentTime),
+        getRescheduledDates(task, targetDate, { today, nowMs, dayStartHour }),
       ),
     ),
   );

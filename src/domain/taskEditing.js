@@ -20,11 +20,13 @@ function createRecurrence(type, dueDate) {
 }
 
 /** The reminder and a monthly recurrence follow the new `dueDate`. */
-export function changeDueDate(task, dueDate) {
+export function changeDueDate(task, dueDate, dayStartHour) {
   if (dueDate === null || dueDate === task.dueDate) {
     return { dueDate };
   }
-  const dates = task.dueDate ? getMovedDates(task, dueDate) : { dueDate };
+  const dates = task.dueDate
+    ? getMovedDates(task, dueDate, dayStartHour)
+    : { dueDate };
   return task.recurrence?.type === 'monthly'
     ? { ...dates, recurrence: createRecurrence('monthly', dueDate) }
     : dates;

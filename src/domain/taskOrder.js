@@ -33,24 +33,28 @@ function fitsEnergy(task, energy) {
   );
 }
 
+function isDue(task, today) {
+  return task.dueDate !== null && task.dueDate <= today;
+}
+
 /**
- * Returns the first `openTasks` that fit `energy` (all fit when it is null), and
- * `excludedDueCount`: the tasks due by `today` that need more energy.
+ * Returns the first `openTasks` that fit `energy` (all fit when it is null). A repeating
+ * task is a candidate only once it is due. `hasExcludedTasks` tells whether a candidate
+ * needs more energy, and `excludedDueCount` counts those that are due by `today`.
  */
 export function suggestTasks(openTasks, energy, today) {
-  const fittingTasks = openTasks.filter(task => fitsEnergy(task, energy));
-  const excludedDueTasks = openTasks.filter(
-    task =>
-      task.dueDate !== null &&
-      task.dueDate <= today &&
-      !fitsEnergy(task, energy),
+  const candidates = openTasks.filter(
+    task => !task.recurrence || isDue(task, today),
   );
+  const fittingTasks = candidates.filter(task => fitsEnergy(task, energy));
+  const excludedTasks = candidates.filter(task => !fitsEnergy(task, energy));
   return {
     tasks: takeSmallest(
       fittingTasks,
       MAX_SUGGESTION_COUNT,
       ...SORT_KEY_GETTERS,
     ),
-    excludedDueCount: excludedDueTasks.length,
+    hasExcludedTasks: excludedTasks.length > 0,
+    excludedDueCount: excludedTasks.filter(task => isDue(task, today)).length,
   };
 }

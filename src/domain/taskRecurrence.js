@@ -5,6 +5,7 @@ import {
   getDayOfMonth,
   getInstantMs,
   getLocalTime,
+  getLogicalDate,
   getTimestamp,
   getWeekday,
 } from '../utils/dateKeys';
@@ -38,45 +39,60 @@ function findOccurrence(task, startDate) {
   return date;
 }
 
-/** Returns the fields that move `task` to `dueDate`. The reminder keeps its wall-clock time. */
-export function getMovedDates(task, dueDate) {
-  if (task.reminderAt === null) {
-    return { dueDate };
-  }
-  const reminderDate = addDays(
-    getCalendarDate(task.reminderAt),
-    countDaysBetween(task.dueDate, dueDate),
-  );
-  const reminderMs = getInstantMs(reminderDate, getLocalTime(task.reminderAt));
-  return { dueDate, reminderAt: getTimestamp(reminderMs) };
+function getLaterDate(left, right) {
+  return left > right ? left : right;
 }
 
-/** Returns the open instance that follows `task`, due after both its due date and `today`. */
-export function createNextInstance(task, { id, createdAt, today }) {
-  const lastDate = task.dueDate > today ? task.dueDate : today;
-  return {
-    ...task,
-    ...getMovedDates(task, findOccurrence(task, addDays(lastDate, 1))),
-    id,
-    createdAt,
-    subtasks: task.subtasks.map(subtask => ({ ...subtask, done: false })),
-  };
+/** Returns the first occurrence of the repeating `task` after both its due date and `today`. */
+export function getNextDueDate(task, today) {
+  return findOccurrence(task, addDays(getLaterDate(task.dueDate, today), 1));
 }
 
 /**
- * Returns the instance that completing `doneTask` on `doneDate` created, if it is
- * still among `openTasks` and unedited.
+ * Returns the fields that move `task` to `dueDate`. The reminder keeps its wall-clock
+ * time and its lead in days. One that was set after the due date moves onto `dueDate`.
  */
-export function findUneditedNextInstance(openTasks, doneTask, doneDate) {
-  const openTask = { ...doneTask, status: 'open', doneAt: null };
+export function getMovedDates(task, dueDate, dayStartHour) {
+  const { reminderAt } = task;
+  if (reminderAt === null) {
+    return { dueDate };
+  }
+  const startDate = getLaterDate(
+    task.dueDate,
+    getLogicalDate(reminderAt, dayStartHour),
+  );
+  const reminderDate = addDays(
+    getCalendarDate(reminderAt),
+    countDaysBetween(startDate, dueDate),
+  );
+  const reminderMs = getInstantMs(reminderDate, getLocalTime(reminderAt));
+  return { dueDate, reminderAt: getTimestamp(reminderMs) };
+}
+
+/** Returns the open instance, with the id `id`, that follows the repeating `doneTask`. */
+export function createNextInstance(doneTask, id, dayStartHour) {
+  const doneDate = getLogicalDate(doneTask.doneAt, dayStartHour);
+  return {
+    ...doneTask,
+    ...getMovedDates(
+      doneTask,
+      getNextDueDate(doneTask, doneDate),
+      dayStartHour,
+    ),
+    id,
+    status: 'open',
+    createdAt: doneTask.doneAt,
+    doneAt: null,
+    subtasks: doneTask.subtasks.map(subtask => ({ ...subtask, done: false })),
+  };
+}
+
+/** Returns the instance that completing `doneTask` created, if it is among `openTasks` and unedited. */
+export function findUneditedNextInstance(openTasks, doneTask, dayStartHour) {
   return openTasks
     .filter(task => task.createdAt === doneTask.doneAt)
     .find(task => {
-      const expectedTask = createNextInstance(openTask, {
-        id: task.id,
-        createdAt: task.createdAt,
-        today: doneDate,
-      });
+      const expectedTask = createNextInstance(doneTask, task.id, dayStartHour);
       return JSON.stringify(task) === JSON.stringify(expectedTask);
     });
 }
@@ -86,11 +102,16 @@ export function findUneditedNextInstance(openTasks, doneTask, doneDate) {
  * that is null. A repeating task moves to its first occurrence from then on instead.
  * A reminder that is still ahead on a one-off task stays where it is.
  */
-export function getRescheduledDates(task, targetDate, { today, nowMs }) {
+export function getRescheduledDates(
+  task,
+  targetDate,
+  { today, nowMs, dayStartHour },
+) {
   if (task.recurrence) {
-    return getMovedDates(task, findOccurrence(task, targetDate ?? today));
+    const dueDate = findOccurrence(task, targetDate ?? today);
+    return getMovedDates(task, dueDate, dayStartHour);
   }
   return targetDate === null || Date.parse(task.reminderAt) > nowMs
     ? { dueDate: targetDate }
-    : getMovedDates(task, targetDate);
+    : getMovedDates(task, targetDate, dayStartHour);
 }

@@ -22,7 +22,7 @@ function createRuntimeWithSession(options) {
   return runtime;
 }
 
-function runAt(time, action, runtime) {
+function runActionAt(time, action, runtime) {
   setNow(`2027-03-02T${time}`);
   action(runtime);
 }
@@ -74,7 +74,7 @@ test.each([
 test('starting after an expired timer completes and closes that session', () => {
   const runtime = createRuntimeWithSession();
 
-  runAt('11:00', startFocusSession, runtime);
+  runActionAt('11:00', startFocusSession, runtime);
 
   expect(listSessions(runtime)).toMatchObject([
     { state: 'completed', actualMin: 25, isOfferPending: false },
@@ -84,10 +84,10 @@ test('starting after an expired timer completes and closes that session', () => 
 
 test('actualMin is unpaused time rounded down', () => {
   const runtime = createRuntimeWithSession();
-  runAt('10:02', pauseActiveTimer, runtime);
-  runAt('10:12', resumeActiveTimer, runtime);
+  runActionAt('10:02', pauseActiveTimer, runtime);
+  runActionAt('10:12', resumeActiveTimer, runtime);
 
-  runAt('10:13:59', closeActiveSession, runtime);
+  runActionAt('10:13:59', closeActiveSession, runtime);
 
   expect(listSessions(runtime)).toMatchObject([
     { state: 'stopped', actualMin: 3 },
@@ -96,9 +96,9 @@ test('actualMin is unpaused time rounded down', () => {
 
 test('a repeated pause keeps the first pause time', () => {
   const runtime = createRuntimeWithSession();
-  runAt('10:02', pauseActiveTimer, runtime);
+  runActionAt('10:02', pauseActiveTimer, runtime);
 
-  runAt('10:09', pauseActiveTimer, runtime);
+  runActionAt('10:09', pauseActiveTimer, runtime);
 
   expect(listSessions(runtime)).toMatchObject([
     { pausedAt: toTimestamp('2027-03-02T10:02') },
@@ -112,7 +112,7 @@ test.each([
 ])('%s after the end time completes the session', (_, action) => {
   const runtime = createRuntimeWithSession();
 
-  runAt('10:26', action, runtime);
+  runActionAt('10:26', action, runtime);
 
   expect(listSessions(runtime)).toMatchObject([
     { state: 'completed', endedAt: toTimestamp('2027-03-02T10:25') },
@@ -122,17 +122,17 @@ test.each([
 test('completeExpiredTimer leaves a timer with time remaining', () => {
   const runtime = createRuntimeWithSession();
 
-  runAt('10:24:59', completeExpiredTimer, runtime);
+  runActionAt('10:24:59', completeExpiredTimer, runtime);
 
   expect(listSessions(runtime)).toMatchObject([{ state: 'running' }]);
 });
 
 test('a break changes neither the minutes nor the end of its session', () => {
   const runtime = createRuntimeWithSession();
-  runAt('10:10', skipActiveTimer, runtime);
+  runActionAt('10:10', skipActiveTimer, runtime);
   startBreak(runtime);
 
-  runAt('10:30', completeExpiredTimer, runtime);
+  runActionAt('10:30', completeExpiredTimer, runtime);
 
   expect(listSessions(runtime)).toMatchObject([
     {
@@ -145,9 +145,9 @@ test('a break changes neither the minutes nor the end of its session', () => {
 
 test('a repeated startBreak does not restart the break', () => {
   const runtime = createRuntimeWithSession();
-  runAt('10:25', startBreak, runtime);
+  runActionAt('10:25', startBreak, runtime);
 
-  runAt('10:27', startBreak, runtime);
+  runActionAt('10:27', startBreak, runtime);
 
   expect(selectRunningTimer(runtime.stores)).toMatchObject({
     phase: 'break',
@@ -182,7 +182,7 @@ test('a paused session without pausedAt resumes after its actualMin', () => {
 
 test('undoing a deletion does not restart the break of that session', () => {
   const runtime = createRuntimeWithSession();
-  runAt('10:25', startBreak, runtime);
+  runActionAt('10:25', startBreak, runtime);
 
   deleteFocusSession(runtime, listSessions(runtime)[0]).undo();
 

@@ -1,5 +1,6 @@
 import {
   completeTask,
+  deleteTask,
   reopenTask,
   reschedulePastDueTasks,
   saveTask,
@@ -11,8 +12,11 @@ import { createTestRuntime } from '../support/runtime';
 
 const DAILY = { dueDate: '2027-03-02', recurrence: { type: 'daily' } };
 
-function createRuntimeWithTask(values) {
-  return createTestRuntime({ tasks: [buildTask({ id: 'task', ...values })] });
+function createRuntimeWithTask(values, settings) {
+  return createTestRuntime({
+    tasks: [buildTask({ id: 'task', ...values })],
+    settings,
+  });
 }
 
 function getOpenTask({ stores }) {
@@ -29,6 +33,16 @@ test('saveTask keeps a completion that happened while the editor was open', () =
   expect(runtime.stores.tasks.getAll()).toMatchObject([
     { title: 'Edited', status: 'done' },
   ]);
+});
+
+test('undoing deleteTask restores a completion that the caller had not read', () => {
+  const runtime = createRuntimeWithTask();
+  const staleTask = getOpenTask(runtime);
+  completeTask(runtime, 'task');
+
+  deleteTask(runtime, staleTask).undo();
+
+  expect(runtime.stores.tasks.getAll()).toMatchObject([{ status: 'done' }]);
 });
 
 describe('completeTask on a repeating task', () => {
@@ -88,6 +102,42 @@ describe('completeTask on a repeating task', () => {
     expect(getOpenTask(runtime).reminderAt).toBe('2027-03-14T13:00:00.000Z');
   });
 
+  test('a reminder set after the due date moves onto the next due date', () => {
+    const runtime = createRuntimeWithTask({
+      ...DAILY,
+      dueDate: '2027-03-01',
+      reminderAt: toTimestamp('2027-03-02T08:00'),
+    });
+
+    completeTask(runtime, 'task');
+
+    expect(getOpenTask(runtime).reminderAt).toBe(
+      toTimestamp('2027-03-03T08:00'),
+    );
+  });
+
+  test('a reminder before dayStartHour stays in the night after the due date', () => {
+    const runtime = createRuntimeWithTask(
+      { ...DAILY, reminderAt: toTimestamp('2027-03-03T01:00') },
+      { dayStartHour: 4 },
+    );
+
+    completeTask(runtime, 'task');
+
+    expect(getOpenTask(runtime).reminderAt).toBe(
+      toTimestamp('2027-03-04T01:00'),
+    );
+  });
+
+  test('a completion before dayStartHour counts for the previous date', () => {
+    setNow('2027-03-03T01:00');
+    const runtime = createRuntimeWithTask(DAILY, { dayStartHour: 4 });
+
+    completeTask(runtime, 'task');
+
+    expect(getOpenTask(runtime).dueDate).toBe('2027-03-03');
+  });
+
   test('the next instance has unchecked steps', () => {
     const runtime = createRuntimeWithTask({
       ...DAILY,
@@ -127,6 +177,19 @@ describe('reopenTask on a repeating task', () => {
     reopenTask(runtime, runtime.stores.tasks.findById('task'));
 
     expect(runtime.stores.tasks.getAll()).toEqual([originalTask]);
+  });
+
+  test('undo restores the completion time and the next instance', () => {
+    const runtime = createRuntimeWithTask(DAILY);
+    completeTask(runtime, 'task');
+    setNow('2027-03-02T18:00');
+
+    reopenTask(runtime, runtime.stores.tasks.findById('task')).undo();
+
+    expect(runtime.stores.tasks.getAll()).toMatchObject([
+      { id: 'task', doneAt: toTimestamp('2027-03-02T10:00') },
+      { status: 'open', dueDate: '2027-03-03' },
+    ]);
   });
 
   test('it becomes a one-off beside an edited next instance', () => {
@@ -176,6 +239,19 @@ describe('reschedulePastDueTasks', () => {
       expect(getOpenTask(runtime).dueDate).toBe('2027-03-05');
     },
   );
+
+  test("a daily task moved to today keeps today's reminder", () => {
+    const reminderAt = toTimestamp('2027-03-02T15:00');
+    const runtime = createRuntimeWithTask({
+      ...DAILY,
+      dueDate: '2027-02-20',
+      reminderAt,
+    });
+
+    reschedulePastDueTasks(runtime, '2027-03-02');
+
+    expect(getOpenTask(runtime).reminderAt).toBe(reminderAt);
+  });
 
   test.each([
     ['2027-02-20T15:00', '2027-03-03T15:00'],

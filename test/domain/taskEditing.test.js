@@ -17,19 +17,30 @@ test('changeDueDate moves the reminder by the same number of days', () => {
     reminderAt: toTimestamp('2027-03-04T18:00'),
   });
 
-  expect(changeDueDate(task, '2027-03-20').reminderAt).toBe(
+  expect(changeDueDate(task, '2027-03-20', 0).reminderAt).toBe(
     toTimestamp('2027-03-19T18:00'),
+  );
+});
+
+test('changeDueDate moves a reminder set after the due date onto the new one', () => {
+  const task = buildTask({
+    dueDate: '2027-02-20',
+    reminderAt: toTimestamp('2027-03-02T15:00'),
+  });
+
+  expect(changeDueDate(task, '2027-03-03', 0).reminderAt).toBe(
+    toTimestamp('2027-03-03T15:00'),
   );
 });
 
 test('changeDueDate sets dayOfMonth from the new date', () => {
   expect(
-    changeDueDate(buildTask(MONTHLY_ON_30TH), '2027-03-15').recurrence,
+    changeDueDate(buildTask(MONTHLY_ON_30TH), '2027-03-15', 0).recurrence,
   ).toEqual({ type: 'monthly', dayOfMonth: 15 });
 });
 
 test('changeDueDate keeps dayOfMonth when the date is unchanged', () => {
-  expect(changeDueDate(buildTask(MONTHLY_ON_30TH), '2027-02-28')).toEqual({
+  expect(changeDueDate(buildTask(MONTHLY_ON_30TH), '2027-02-28', 0)).toEqual({
     dueDate: '2027-02-28',
   });
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../support/app';
 import { buildBrainDumpItem } from '../support/builders';
 import {
@@ -73,3 +73,15 @@ test('Undo restores a deleted thought', async () => {
 
   expect(screen.getByText('Pottery class')).toBeOnTheScreen();
 });
+
+test.each(['Delete', 'Archive', 'To task', 'To journal'])(
+  'a double tap on %s removes one thought from the inbox',
+  async name => {
+    await openBrainDump([buildBrainDumpItem(), buildBrainDumpItem()]);
+    fireEvent.press(screen.getAllByRole('button', { name })[0]);
+
+    await pressButton(name);
+
+    expect(screen.queryAllByText('Pottery class')).toHaveLength(1);
+  },
+);

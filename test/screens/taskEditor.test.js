@@ -164,3 +164,13 @@ test('Focus saves the changes and opens the timer', async () => {
   expect(stores.tasks.getAll()).toMatchObject([{ notes: 'Edited' }]);
   expect(screen.getByText('25:00')).toBeOnTheScreen();
 });
+
+test('a done task offers neither a reminder nor a repeat', async () => {
+  await renderApp({ tasks: [buildTask({ status: 'done' })] });
+  await openTab('Tasks');
+  await pressRadio('Done');
+
+  await pressButton('Call the dentist');
+
+  expect(screen.queryAllByText(/^(Reminder|Repeat)$/)).toHaveLength(0);
+});

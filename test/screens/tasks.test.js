@@ -60,6 +60,27 @@ test.each([
   },
 );
 
+test('a reminder before dayStartHour is shown as part of its due date', async () => {
+  const reminderAt = toTimestamp('2027-03-03T01:00');
+
+  await openTasks([buildTask({ dueDate: '2027-03-02', reminderAt })], {
+    dayStartHour: 4,
+  });
+
+  expect(screen.getByText('Reminder at 1:00 AM')).toBeOnTheScreen();
+});
+
+test.each([
+  [[1, 5], 'Repeats Mon, Fri'],
+  [[1, 2, 3, 4, 5], 'Repeats weekdays'],
+])('a task repeating on days %j shows "%s"', async (days, expected) => {
+  const recurrence = { type: 'weekdays', days };
+
+  await openTasks([buildTask({ dueDate: '2027-03-02', recurrence })]);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 test.each([
   ['All', ['Low task', 'High task', 'Done task']],
   ['Open', ['Low task', 'High task']],
@@ -140,6 +161,19 @@ test('Undo restores a deleted task within 5 seconds', async () => {
   const { stores } = await openTasks([task]);
   await deleteDentistTask();
   await advanceTime(4999);
+
+  await pressButton('Undo');
+
+  expect(stores.tasks.getAll()).toEqual([task]);
+});
+
+test('an Undo whose write failed can be pressed again', async () => {
+  const task = buildTask();
+  const { stores, services } = await openTasks([task]);
+  await deleteDentistTask();
+  services.storage.failWrites();
+  await pressButton('Undo');
+  services.storage.allowWrites();
 
   await pressButton('Undo');
 

@@ -50,6 +50,67 @@ test('Undo returns a completed task to the suggestions', async () => {
   expect(listControlNames('checkbox')).toEqual(['Call the dentist']);
 });
 
+test('a double tap completes one task', async () => {
+  await renderApp({ tasks: [buildTask(), buildTask({ title: 'Buy milk' })] });
+  await pressCheckbox('Call the dentist');
+  await advanceTime(200);
+
+  await pressCheckbox('Buy milk');
+
+  expect(listControlNames('checkbox')).toEqual(['Buy milk']);
+});
+
+test('two presses half a second apart complete two tasks', async () => {
+  await renderApp({ tasks: [buildTask(), buildTask({ title: 'Buy milk' })] });
+  await pressCheckbox('Call the dentist');
+  await advanceTime(500);
+
+  await pressCheckbox('Buy milk');
+
+  expect(listControlNames('checkbox')).toEqual([]);
+});
+
+describe('after completing a daily task', () => {
+  beforeEach(async () => {
+    await renderApp({
+      tasks: [
+        buildTask({ dueDate: '2027-03-02', recurrence: { type: 'daily' } }),
+      ],
+    });
+    await pressCheckbox('Call the dentist');
+  });
+
+  test('no task is suggested', () => {
+    expect(screen.getByText('All clear for today')).toBeOnTheScreen();
+  });
+
+  test('the toast names the next due date', () => {
+    expect(screen.getByText('Done. Next due tomorrow')).toBeOnTheScreen();
+  });
+
+  test('the next instance is suggested on its due date', async () => {
+    await resumeAppAt('2027-03-03T08:00');
+
+    expect(listControlNames('checkbox')).toEqual(['Call the dentist']);
+  });
+});
+
+test('the greeting stays on the evening until dayStartHour', async () => {
+  setNow('2027-03-03T05:30');
+
+  await renderApp({ settings: { dayStartHour: 6 } });
+
+  expect(screen.getByText('Good evening')).toBeOnTheScreen();
+});
+
+test('undated tasks above the energy give the resting message', async () => {
+  await renderApp({ tasks: [buildTask({ energy: 'high' })] });
+
+  await pressRadio('Low');
+
+  expect(screen.getByText('Resting is fine too')).toBeOnTheScreen();
+});
+
 test('the count of due tasks above the energy opens Tasks', async () => {
   await renderApp({
     tasks: [buildTask({ energy: 'high', dueDate: '2027-03-01' })],

@@ -20,7 +20,7 @@ const EMPTY_STATES = {
   inbox: {
     icon: faCloud,
     title: 'A clear head',
-    message: 'Park a thought above and sort it whenever you like.',
+    message: 'Park a thought above and sort it later.',
   },
   sorted: {
     icon: faBoxArchive,

@@ -8,6 +8,7 @@ import { changeDueDate, changeRecurrence } from '../../domain/taskEditing';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
 import { useEditorForm } from '../../hooks/useEditorForm';
+import { useSetting } from '../../hooks/useSetting';
 import { useStartFocus } from '../../hooks/useStartFocus';
 import { getTimestamp } from '../../utils/dateKeys';
 import { createId } from '../../utils/ids';
@@ -34,6 +35,7 @@ function createTaskValues() {
 const TaskEditorScreen = ({ route }) => {
   const taskId = route.params?.taskId;
   const today = useToday();
+  const dayStartHour = useSetting('dayStartHour');
   const startFocus = useStartFocus();
   const removeTask = useAction(deleteTask, 'Task deleted');
   const form = useEditorForm({
@@ -53,11 +55,7 @@ const TaskEditorScreen = ({ route }) => {
     }
   };
 
-  const handleDelete = () => {
-    if (removeTask(initialValues)) {
-      form.closeForm();
-    }
-  };
+  const handleDelete = () => form.closeFormOnSuccess(removeTask(initialValues));
 
   return (
     <EditorLayout
@@ -80,19 +78,25 @@ const TaskEditorScreen = ({ route }) => {
       />
       <DueDateField
         {...getFieldProps('dueDate')}
-        onChange={dueDate => updateValues(changeDueDate(values, dueDate))}
-      />
-      <SubtasksField {...getFieldProps('subtasks')} />
-      <TaskReminderField
-        dueDate={values.dueDate}
-        {...getFieldProps('reminderAt')}
-      />
-      <RecurrenceField
-        {...getFieldProps('recurrence')}
-        onTypeChange={type =>
-          updateValues(changeRecurrence(values, type, today))
+        onChange={dueDate =>
+          updateValues(changeDueDate(values, dueDate, dayStartHour))
         }
       />
+      <SubtasksField {...getFieldProps('subtasks')} />
+      {values.status !== 'done' && (
+        <>
+          <TaskReminderField
+            dueDate={values.dueDate}
+            {...getFieldProps('reminderAt')}
+          />
+          <RecurrenceField
+            {...getFieldProps('recurrence')}
+            onTypeChange={type =>
+              updateValues(changeRecurrence(values, type, today))
+            }
+          />
+        </>
+      )}
       {isExisting && (
         <DeleteButton label="Delete task" onPress={handleDelete} />
       )}

@@ -1,10 +1,11 @@
 import { getEnergyOption } from '../../constants/energyOptions';
 import {
+  findDayPreset,
   formatInstantTime,
   formatRelativeDate,
   formatWeekdays,
 } from '../../utils/dateFormat';
-import { getCalendarDate } from '../../utils/dateKeys';
+import { getLogicalDate } from '../../utils/dateKeys';
 import { formatCount, joinDetails } from '../../utils/textFormat';
 
 function formatStepProgress({ subtasks }) {
@@ -16,11 +17,18 @@ function formatStepProgress({ subtasks }) {
 }
 
 function formatRecurrence({ type, days }, locale) {
-  return type === 'weekdays' ? formatWeekdays(days, locale) : `Repeats ${type}`;
+  if (type !== 'weekdays') {
+    return `Repeats ${type}`;
+  }
+  const daysText = formatWeekdays(days, locale);
+  return `Repeats ${findDayPreset(days) ? daysText.toLowerCase() : daysText}`;
 }
 
-function formatReminder({ reminderAt, dueDate }, today, locale) {
-  const date = getCalendarDate(reminderAt);
+function formatReminder(
+  { reminderAt, dueDate },
+  { today, dayStartHour, locale },
+) {
+  const date = getLogicalDate(reminderAt, dayStartHour);
   const time = formatInstantTime(reminderAt, locale);
   if (date < today) {
     return null;
@@ -31,7 +39,7 @@ function formatReminder({ reminderAt, dueDate }, today, locale) {
 }
 
 /** Returns the detail line of a row in Tasks. */
-export function formatTaskDetails(task, today, locale) {
+export function formatTaskDetails(task, { today, dayStartHour, locale }) {
   if (task.status === 'done') {
     return joinDetails(formatStepProgress(task));
   }
@@ -41,7 +49,7 @@ export function formatTaskDetails(task, today, locale) {
       formatRelativeDate(task.dueDate, today),
     formatStepProgress(task),
     task.recurrence && formatRecurrence(task.recurrence, locale),
-    task.reminderAt && formatReminder(task, today, locale),
+    task.reminderAt && formatReminder(task, { today, dayStartHour, locale }),
   );
 }
 

@@ -24,6 +24,7 @@ const SubtasksField = ({ value: subtasks, onChange, error }) => {
             key={subtask.id}
             index={index}
             value={subtask.text}
+            isMuted={subtask.done}
             onChange={text => updateSubtask(subtask.id, { text })}
             onRemove={() =>
               onChange(subtasks.filter(other => other !== subtask))

@@ -16,6 +16,7 @@ import { ROUTES } from '../../../constants/routes';
 import { useAction } from '../../../hooks/useAction';
 import { useToday } from '../../../hooks/useClock';
 import { useLocale } from '../../../hooks/useLocale';
+import { useSetting } from '../../../hooks/useSetting';
 import { useTaskToggle } from '../../../hooks/useTaskToggle';
 import { formatTaskDetails } from '../taskText';
 import SwipeAction from './SwipeAction';
@@ -24,7 +25,11 @@ const SWIPE_THRESHOLD = 72;
 
 const TaskRow = ({ record: task }) => {
   const navigation = useNavigation();
-  const details = formatTaskDetails(task, useToday(), useLocale());
+  const details = formatTaskDetails(task, {
+    today: useToday(),
+    dayStartHour: useSetting('dayStartHour'),
+    locale: useLocale(),
+  });
   const toggleTask = useTaskToggle(task);
   const removeTask = useAction(deleteTask, 'Task deleted');
   const swipeableRef = useRef(null);

@@ -7,15 +7,11 @@ import ListRow from '../../../components/common/ListRow';
 import { ROUTES } from '../../../constants/routes';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectAreSetupHintsVisible } from '../../../selectors/setupHintSelectors';
-import {
-  selectHasTasks,
-  selectOpenTasks,
-} from '../../../selectors/taskSelectors';
+import { selectHasTasks } from '../../../selectors/taskSelectors';
 
-const NoSuggestionsCard = ({ onOpenTasks }) => {
+const NoSuggestionsCard = ({ hasExcludedTasks, onOpenTasks }) => {
   const navigation = useNavigation();
   const hasTasks = useSelector(selectHasTasks);
-  const hasOpenTasks = useSelector(selectOpenTasks).length > 0;
   const areHintsVisible = useSelector(selectAreSetupHintsVisible);
 
   const handleAdd = () => navigation.navigate(ROUTES.taskEditor);
@@ -30,14 +26,14 @@ const NoSuggestionsCard = ({ onOpenTasks }) => {
       />
     );
   }
-  const rowProps = hasOpenTasks
+  const rowProps = hasExcludedTasks
     ? {
         title: 'Resting is fine too',
         subtitle: 'Your open tasks take more energy. They can wait.',
         onPress: onOpenTasks,
       }
     : {
-        title: 'Your list is clear',
+        title: 'All clear for today',
         subtitle: 'Add a task whenever you like',
         onPress: handleAdd,
       };

@@ -9,22 +9,27 @@ import { useOpenTab } from '../../../hooks/useOpenTab';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectCurrentEnergy } from '../../../selectors/settingsSelectors';
 import { selectTaskSuggestions } from '../../../selectors/taskSelectors';
+import { formatCount } from '../../../utils/textFormat';
 import NoSuggestionsCard from './NoSuggestionsCard';
 import SuggestedTaskRow from './SuggestedTaskRow';
 
 const TasksSection = () => {
   const openTab = useOpenTab();
   const energy = useSelector(selectCurrentEnergy);
-  const { tasks, excludedDueCount } = useSelector(selectTaskSuggestions);
-  const excludedText =
-    excludedDueCount === 1
-      ? '1 due task takes more energy'
-      : `${excludedDueCount} due tasks take more energy`;
+  const { tasks, hasExcludedTasks, excludedDueCount } = useSelector(
+    selectTaskSuggestions,
+  );
+  const excludedText = `${formatCount(excludedDueCount, 'due task takes', 'due tasks take')} more energy`;
 
   const handleOpenTasks = () => openTab(TABS.tasks);
 
   if (tasks.length === 0 && excludedDueCount === 0) {
-    return <NoSuggestionsCard onOpenTasks={handleOpenTasks} />;
+    return (
+      <NoSuggestionsCard
+        hasExcludedTasks={hasExcludedTasks}
+        onOpenTasks={handleOpenTasks}
+      />
+    );
   }
   return (
     <Section

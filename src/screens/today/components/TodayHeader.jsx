@@ -6,7 +6,9 @@ import { formatFullDate } from '../../../utils/dateFormat';
 
 function selectGreeting({ clock }) {
   const hour = new Date(clock.getValue('nowMs')).getHours();
-  if (hour < 4 || hour >= 18) {
+  const isBeforeDayStart =
+    clock.getValue('today') !== clock.getValue('calendarDate');
+  if (isBeforeDayStart || hour < 4 || hour >= 18) {
     return 'Good evening';
   }
   return hour < 12 ? 'Good morning' : 'Good afternoon';
