@@ -2,7 +2,7 @@ const OPEN_TASKS = ['tab', 'Tasks'];
 const OPEN_EDITOR = [OPEN_TASKS, ['button', /^Outline the essay/]];
 const OPEN_SEARCH = [OPEN_TASKS, ['button', 'Search']];
 
-function searchFor(query, expectedText) {
+function createSearchSteps(query, expectedText) {
   return [
     ...OPEN_SEARCH,
     ['textbox', 'Search text', query],
@@ -71,16 +71,19 @@ module.exports = [
   {
     name: 'search-results',
     scenarios: ['sample', 'longText'],
-    steps: searchFor('the', /^Thought ·/),
+    steps: createSearchSteps('the', /^Thought ·/),
   },
   {
     name: 'search-no-match',
     scenarios: ['sample'],
-    steps: searchFor('zebra', 'Nothing matches'),
+    steps: createSearchSteps('zebra', 'Nothing matches'),
   },
   {
     name: 'search-thought',
     scenarios: ['sample'],
-    steps: [...searchFor('pottery', /^Thought ·/), ['button', /pottery/]],
+    steps: [
+      ...createSearchSteps('pottery', /^Thought ·/),
+      ['button', /pottery/],
+    ],
   },
 ];

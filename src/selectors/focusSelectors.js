@@ -1,6 +1,7 @@
 import { MS_PER_HOUR } from '../constants/time';
 import { getCurrentTimer, getSessionPhase } from '../domain/focusSession';
 import { sortTasks } from '../domain/taskOrder';
+import { matchesAllTerms, parseSearchTerms } from '../domain/textSearch';
 import { getEndMs, hasTimerEnded } from '../domain/timer';
 import { OPEN_PARTITION_KEY } from '../stores/collectionDefinitions';
 import { groupBy, sortByDescending } from '../utils/arrays';
@@ -116,12 +117,10 @@ export function selectSessionTask({ tasks }, { taskId, startedAt }) {
 
 export { selectOpenTask } from './taskSelectors';
 
-/** Returns the open tasks whose title contains `query` in any letter case, in list order. */
+/** Returns the open tasks whose title matches `query` as in Search, in list order. */
 export function selectLinkableTasks(stores, query) {
-  const searchText = query.trim().toLowerCase();
+  const terms = parseSearchTerms(query);
   return sortTasks(
-    selectOpenTasks(stores).filter(task =>
-      task.title.toLowerCase().includes(searchText),
-    ),
+    selectOpenTasks(stores).filter(task => matchesAllTerms(task.title, terms)),
   );
 }

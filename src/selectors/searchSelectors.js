@@ -27,7 +27,7 @@ const SEARCH_SOURCES = {
     getTimestamp: entry => entry.at,
   },
 };
-const COLLECTION_NAMES = Object.keys(SEARCH_SOURCES);
+export const SEARCHED_COLLECTION_NAMES = Object.keys(SEARCH_SOURCES);
 
 function searchPartition(stores, collectionName, partitionKey, terms) {
   const { getText, getTimestamp } = SEARCH_SOURCES[collectionName];
@@ -47,10 +47,13 @@ function searchPartition(stores, collectionName, partitionKey, terms) {
 }
 
 /**
- * Yields `{ results, progress }` for one month at a time, newest first, so that the
- * caller can pause between months. `progress` is from 0 to 1.
+ * Yields `{ results, progress }` after each month, so that the caller can pause between
+ * months. `results` is every match so far, newest first, and `progress` is from 0 to 1.
  */
 export function* searchByMonth(stores, terms) {
+  if (terms.length === 0) {
+    return;
+  }
   const activeResults = groupBy(
     [
       ...searchPartition(stores, 'tasks', OPEN_PARTITION_KEY, terms),
@@ -58,20 +61,24 @@ export function* searchByMonth(stores, terms) {
     ],
     result => getMonthKey(result.timestamp),
   );
-  const storedMonths = COLLECTION_NAMES.flatMap(name =>
+  const storedMonths = SEARCHED_COLLECTION_NAMES.flatMap(name =>
     listMonthKeys(stores[name]),
   );
   const months = [...new Set([...storedMonths, ...activeResults.keys()])]
     .sort()
     .reverse();
 
+  let results = [];
   for (const [index, month] of months.entries()) {
-    const results = COLLECTION_NAMES.flatMap(name =>
+    const monthResults = SEARCHED_COLLECTION_NAMES.flatMap(name =>
       searchPartition(stores, name, month, terms),
-    ).concat(activeResults.get(month) ?? []);
-    yield {
-      results: sortByDescending(results, result => result.timestamp),
-      progress: (index + 1) / months.length,
-    };
+    );
+    // Moods are partitioned by local month and the rest by UTC month, so months overlap.
+    results = sortByDescending(
+      results.concat(monthResults, activeResults.get(month) ?? []),
+      result => result.timestamp,
+      result => result.id,
+    );
+    yield { results, progress: (index + 1) / months.length };
   }
 }

@@ -5,10 +5,13 @@ import {
 } from '../utils/dateFormat';
 import { selectLocale, selectLogicalDate } from './settingsSelectors';
 
-/** Returns "20 min ago" for a `timestamp` of today, otherwise its relative date. */
-export function selectAgeText(stores, timestamp) {
+/** Returns "20 min ago" for a `timestamp` of today, otherwise its relative `date`. */
+export function selectAgeText(
+  stores,
+  timestamp,
+  date = selectLogicalDate(stores, timestamp),
+) {
   const today = stores.clock.getValue('today');
-  const date = selectLogicalDate(stores, timestamp);
   return date === today
     ? formatTimeAgo(timestamp, stores.clock.getValue('nowMs'))
     : formatRelativeDate(date, today);

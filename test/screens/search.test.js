@@ -17,7 +17,7 @@ import {
 
 const SEARCH_DURATION_MS = 500;
 
-async function searchFor(query, collections) {
+async function runSearch(query, collections) {
   const runtime = await renderApp(collections);
   await openTab('Tasks');
   await pressButton('Search');
@@ -27,7 +27,7 @@ async function searchFor(query, collections) {
 }
 
 test('results of all four sources are listed newest first', async () => {
-  await searchFor('CAFE', {
+  await runSearch('CAFE', {
     tasks: [buildTask({ title: 'Book the café' }), buildTask()],
     brainDumpItems: [
       buildBrainDumpItem({
@@ -52,14 +52,67 @@ test('results of all four sources are listed newest first', async () => {
   ]);
 });
 
+test('results stay in order where the local and UTC months differ', async () => {
+  setTimeZone('America/New_York');
+
+  await runSearch('tea', {
+    journalEntries: [
+      buildJournalEntry({
+        body: 'Early tea',
+        createdAt: toTimestamp('2027-01-31T20:00'),
+      }),
+    ],
+    moodEntries: [
+      buildMoodEntry({
+        note: 'Late tea',
+        date: '2027-01-31',
+        at: toTimestamp('2027-01-31T22:00'),
+      }),
+    ],
+  });
+
+  expect(listControlNames('button', /tea/)).toEqual([
+    'Late tea, Mood note · January 31',
+    'Early tea, Journal · January 31',
+  ]);
+});
+
+test('a mood note keeps its logged date in another time zone', async () => {
+  setTimeZone('Asia/Tokyo');
+
+  await runSearch('tea', {
+    moodEntries: [
+      buildMoodEntry({
+        note: 'Tea',
+        date: '2027-02-05',
+        at: '2027-02-05T20:00:00-05:00',
+      }),
+    ],
+  });
+
+  expect(screen.getByText('Mood note · February 5')).toBeOnTheScreen();
+});
+
+test('Undo returns a deleted task to the results', async () => {
+  await runSearch('dentist', { tasks: [buildTask()] });
+  await pressButton(/^Call the dentist/);
+  await pressButton('Delete task');
+  await advanceTime(SEARCH_DURATION_MS);
+
+  await pressButton('Undo');
+  await advanceTime(SEARCH_DURATION_MS);
+
+  expect(screen.getByText('Call the dentist')).toBeOnTheScreen();
+});
+
 test('a query without matches shows the empty state', async () => {
-  await searchFor('zebra', { tasks: [buildTask()] });
+  await runSearch('zebra', { tasks: [buildTask()] });
 
   expect(screen.getByText('Nothing matches')).toBeOnTheScreen();
 });
 
 test('a result shows an edit made from it', async () => {
-  await searchFor('dentist', { tasks: [buildTask()] });
+  await runSearch('dentist', { tasks: [buildTask()] });
   await pressButton(/^Call the dentist/);
   await enterText('Title', 'Email the dentist');
 
@@ -70,7 +123,7 @@ test('a result shows an edit made from it', async () => {
 });
 
 test('a thought can be triaged from its result', async () => {
-  const { stores } = await searchFor('pottery', {
+  const { stores } = await runSearch('pottery', {
     brainDumpItems: [buildBrainDumpItem()],
   });
   await pressButton(/^Pottery class/);

@@ -1,6 +1,7 @@
 import {
   selectActiveSession,
   selectFocusHistoryPage,
+  selectLinkableTasks,
   selectResumableSession,
   selectRunningTimer,
   selectSessionTask,
@@ -108,4 +109,14 @@ test('selectSessionTask reads no earlier month for a deleted task', () => {
   selectSessionTask(stores, buildFocusSession({ taskId: 'deleted' }));
 
   expect(readSpy).not.toHaveBeenCalledWith('g1/tasks/2027-01');
+});
+
+test('selectLinkableTasks ignores accents and word order', () => {
+  const { stores } = createTestRuntime({
+    tasks: [buildTask({ title: 'Book the café' }), buildTask()],
+  });
+
+  expect(selectLinkableTasks(stores, 'cafe book')).toMatchObject([
+    { title: 'Book the café' },
+  ]);
 });

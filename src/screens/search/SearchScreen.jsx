@@ -10,7 +10,7 @@ import { useSearch } from './useSearch';
 
 const IDLE_TEXT = {
   title: 'Find it again',
-  message: 'Search your tasks, thoughts, journal and mood notes.',
+  message: 'Tasks, thoughts, journal and mood notes.',
 };
 const NO_MATCH_TEXT = {
   title: 'Nothing matches',

@@ -1,59 +1,41 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useReducer, useState } from 'react';
 import { useRuntime } from '../../context/RuntimeContext';
-import { parseSearchTerms } from '../../domain/textSearch';
-import { searchByMonth } from '../../selectors/searchSelectors';
+import { SEARCHED_COLLECTION_NAMES } from '../../selectors/searchSelectors';
+import { startSearch } from './startSearch';
 
-const DEBOUNCE_MS = 150;
 const FIRST_PAGE_SIZE = 50;
 const INITIAL_SEARCH = { query: '', results: [], progress: 1 };
 
-/**
- * Searches one month per timer task until `minCount` results are found, calling
- * `onUpdate({ query, results, progress })`. Returns a function that cancels it.
- */
-function startSearch(stores, { query, minCount }, onUpdate) {
-  const terms = parseSearchTerms(query);
-  const months = terms.length > 0 ? searchByMonth(stores, terms) : [].values();
-  let results = [];
-  let timeoutId = setTimeout(searchNextMonth, DEBOUNCE_MS);
-
-  function searchNextMonth() {
-    const month = months.next().value ?? { results: [], progress: 1 };
-    results = results.concat(month.results);
-    const progress = results.length >= minCount ? 1 : month.progress;
-    onUpdate({ query, results, progress });
-    if (progress < 1) {
-      timeoutId = setTimeout(searchNextMonth, 0);
-    }
-  }
-
-  return () => clearTimeout(timeoutId);
+/** A repeated search replaces the list only when it ends, to keep the scroll position. */
+function applySearchUpdate(search, update) {
+  const isRepeat = search.query === update.query && search.progress === 1;
+  return isRepeat && update.progress < 1 ? search : update;
 }
 
-/** Runs the search again whenever the screen regains focus, as a result may have been edited. */
+/** Searches while the screen is focused, and again whenever a searched collection changes. */
 export function useSearch() {
   const { stores } = useRuntime();
   const [request, setRequest] = useState({
     query: '',
     minCount: FIRST_PAGE_SIZE,
   });
-  const [search, setSearch] = useState(INITIAL_SEARCH);
+  const [search, updateSearch] = useReducer(applySearchUpdate, INITIAL_SEARCH);
 
   useFocusEffect(
     useCallback(
-      () =>
-        startSearch(stores, request, update =>
-          setSearch(current => {
-            // A repeated search replaces the list only when it ends, to keep the scroll position.
-            const isRepeat =
-              current.query === update.query && current.progress === 1;
-            return isRepeat && update.progress < 1 ? current : update;
-          }),
-        ),
+      () => startSearch(stores, request, updateSearch),
       [stores, request],
     ),
   );
+
+  useEffect(() => {
+    const repeatSearch = () => setRequest(current => ({ ...current }));
+    const unsubscribeFunctions = SEARCHED_COLLECTION_NAMES.map(name =>
+      stores[name].subscribe(repeatSearch),
+    );
+    return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+  }, [stores]);
 
   function loadMore() {
     if (search.results.length >= request.minCount) {

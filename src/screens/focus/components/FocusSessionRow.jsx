@@ -15,7 +15,13 @@ import { useStartFocus } from '../../../hooks/useStartFocus';
 import { selectSessionTask } from '../../../selectors/focusSelectors';
 import { selectDayAndTimeText } from '../../../selectors/timeTextSelectors';
 import { formatInstantTime } from '../../../utils/dateFormat';
-import { formatCount, joinDetails } from '../../../utils/textFormat';
+import {
+  formatCount,
+  getExcerpt,
+  joinDetails,
+} from '../../../utils/textFormat';
+
+const SHEET_TITLE_LENGTH = 60;
 
 const FocusSessionRow = ({ record: session, isDateVisible }) => {
   const { taskId, plannedMin, actualMin, breakMin } = session;
@@ -35,7 +41,7 @@ const FocusSessionRow = ({ record: session, isDateVisible }) => {
 
   const handlePress = () =>
     openSheet(ActionSheet, {
-      title,
+      title: getExcerpt(title, SHEET_TITLE_LENGTH),
       message: joinDetails(
         dateTimeText,
         `${actualMin} of ${formatCount(plannedMin, 'minute')}`,

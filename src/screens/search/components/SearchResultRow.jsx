@@ -40,8 +40,8 @@ const SearchResultRow = ({ record: result }) => {
   const navigation = useNavigation();
   const openSheet = useSheet();
   const { stores } = useRuntime();
-  const ageText = useSelector(selectAgeText, result.timestamp);
   const { collectionName, partitionKey, record, text, firstTerm } = result;
+  const ageText = useSelector(selectAgeText, result.timestamp, record.date);
   const { label, icon, tone, getRoute } = RESULT_KINDS[collectionName];
 
   const handlePress = () => {
