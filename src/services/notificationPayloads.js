@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   AlarmType,
   AndroidImportance,
@@ -6,6 +7,7 @@ import {
 import { NOTIFICATION_ACTIONS } from '../constants/notifications';
 import { MS_PER_SECOND } from '../constants/time';
 import { PALETTES } from '../constants/tokens';
+import { escapeHtml } from '../utils/html';
 
 // The library throws for a timestamp that passed while earlier calls were running.
 const MIN_TRIGGER_DELAY_MS = 2 * MS_PER_SECOND;
@@ -39,12 +41,17 @@ function createAndroidActions({ sourceType, requiresUnlock }) {
   }));
 }
 
+/** The library parses a title and a body as HTML on Android, and as plain text on iOS. */
+function encodeText(text) {
+  return Platform.OS === 'android' ? escapeHtml(text) : text;
+}
+
 export function createNativeNotification(notification) {
   const { id, title, body, sourceType } = notification;
   return {
     id,
-    title,
-    body,
+    title: encodeText(title),
+    body: encodeText(body),
     data: { json: JSON.stringify(notification) },
     android: {
       channelId:
