@@ -7,9 +7,11 @@ const privacyManifest = readProjectFile('ios/Amble/PrivacyInfo.xcprivacy');
 const appDelegate = readProjectFile('ios/Amble/AppDelegate.swift');
 const xcodeProject = readProjectFile('ios/Amble.xcodeproj/project.pbxproj');
 
-test('Face ID is the only protected resource in Info.plist', () => {
+// The file libraries link Photos, and App Store Connect refuses that without a purpose string.
+test('Info.plist has purpose strings only for Face ID and Photos', () => {
   expect(infoPlist.match(/\w+UsageDescription/g)).toEqual([
     'NSFaceIDUsageDescription',
+    'NSPhotoLibraryUsageDescription',
   ]);
 });
 
