@@ -1,10 +1,23 @@
-// Fails when a class in the app's source does not compile to a native style.
-// A browser renders many such classes, so the preview does not reveal them.
+// Fails when a class in the app's source does not compile to a native style, or
+// when Yoga lays out a pair of classes differently from CSS. The preview reveals neither.
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import cssInterop from 'react-native-css-interop/css-to-rn/index.js';
-import { findClassNames } from './findClassNames.mjs';
+import { findClassLists } from './findClassLists.mjs';
+
+const LAYOUT_CONFLICTS = [
+  {
+    patterns: [/^aspect-/, /^max-[wh]-/],
+    message:
+      'Yoga applies "aspect-*" before "max-*": move the maximum to a parent view',
+  },
+  {
+    patterns: [/^shrink$/, /^grow$/],
+    message:
+      'Yoga sets the basis of a lone "shrink grow" child to 0, so its row never wraps: remove "shrink"',
+  },
+];
 
 function listSourceFiles() {
   const filePaths = readdirSync('src', { recursive: true })
@@ -42,24 +55,39 @@ function getRuleError(rule) {
     : null;
 }
 
+function listCompileErrors(classNames, ruleMaps) {
+  return classNames.flatMap(className => {
+    const error = ruleMaps
+      .map(rules => getRuleError(rules.get(className)))
+      .find(Boolean);
+    return error ? [`"${className}" ${error}`] : [];
+  });
+}
+
+function listLayoutErrors(classNames) {
+  return LAYOUT_CONFLICTS.filter(({ patterns }) =>
+    patterns.every(pattern => classNames.some(name => pattern.test(name))),
+  ).map(conflict => conflict.message);
+}
+
 const ruleMaps = ['android', 'ios'].map(compileNativeRules);
-const usages = listSourceFiles().flatMap(filePath =>
-  findClassNames(readFileSync(filePath, 'utf8')).map(usage => ({
-    ...usage,
+const classLists = listSourceFiles().flatMap(filePath =>
+  findClassLists(readFileSync(filePath, 'utf8')).map(classList => ({
+    ...classList,
     filePath,
   })),
 );
-const errorMessages = usages.flatMap(({ className, filePath, line }) => {
-  const error = ruleMaps
-    .map(rules => getRuleError(rules.get(className)))
-    .find(Boolean);
-  return error ? [`${filePath}:${line}: "${className}" ${error}`] : [];
-});
+const errorMessages = classLists.flatMap(({ classNames, filePath, line }) =>
+  [
+    ...listCompileErrors(classNames, ruleMaps),
+    ...listLayoutErrors(classNames),
+  ].map(error => `${filePath}:${line}: ${error}`),
+);
 
 if (errorMessages.length > 0) {
   console.error(errorMessages.join('\n'));
   process.exitCode = 1;
 } else {
-  const classCount = new Set(usages.map(usage => usage.className)).size;
+  const classCount = new Set(classLists.flatMap(list => list.classNames)).size;
   console.log(`All ${classCount} classes compile to native styles.`);
 }

@@ -1,7 +1,6 @@
 import { parseSync, traverse } from '@babel/core';
 
-const CLASS_PROP_PATTERN = /^className$|ClassName$/;
-const CLASS_CONSTANT_PATTERN = /_CLASS(ES)?$/;
+const CLASS_BINDING_PATTERN = /^className$|Class(Name)?$|_CLASS(ES)?$/;
 
 /**
  * Returns the strings that can become part of `node`'s value. Conditions,
@@ -10,9 +9,9 @@ const CLASS_CONSTANT_PATTERN = /_CLASS(ES)?$/;
 function collectStrings(node) {
   switch (node?.type) {
     case 'StringLiteral':
-      return [{ text: node.value, line: node.loc.start.line }];
+      return [node.value];
     case 'TemplateElement':
-      return [{ text: node.value.cooked, line: node.loc.start.line }];
+      return [node.value.cooked];
     case 'TemplateLiteral':
       return [...node.quasis, ...node.expressions].flatMap(collectStrings);
     case 'JSXExpressionContainer':
@@ -39,16 +38,18 @@ function collectStrings(node) {
 }
 
 /**
- * Returns `{ className, line }` for each class in `sourceText`: in attributes,
- * properties, defaults and variables named `className` or `*ClassName`, and in
- * constants named `*_CLASS` or `*_CLASSES`.
+ * Returns `{ classNames, line }` for each attribute, property, default and variable
+ * in `sourceText` that is named `className`, `*ClassName`, `*Class`, `*_CLASS` or `*_CLASSES`.
  */
-export function findClassNames(sourceText) {
-  const strings = [];
+export function findClassLists(sourceText) {
+  const classLists = [];
 
   function visitBinding(name = '', valueNode) {
-    if (CLASS_PROP_PATTERN.test(name) || CLASS_CONSTANT_PATTERN.test(name)) {
-      strings.push(...collectStrings(valueNode));
+    if (valueNode && CLASS_BINDING_PATTERN.test(name)) {
+      classLists.push({
+        classNames: collectStrings(valueNode).join(' ').match(/\S+/g) ?? [],
+        line: valueNode.loc.start.line,
+      });
     }
   }
 
@@ -63,7 +64,5 @@ export function findClassNames(sourceText) {
     VariableDeclarator: ({ node }) => visitBinding(node.id.name, node.init),
   });
 
-  return strings.flatMap(({ text, line }) =>
-    (text.match(/\S+/g) ?? []).map(className => ({ className, line })),
-  );
+  return classLists;
 }
