@@ -71,21 +71,25 @@ function insertDoseLog(runtime, medication, values) {
 }
 
 /**
- * Logs a slot, unless it has a log or its medication was deleted. `takenAt` is the
- * current time with `isTakenNow`, and otherwise the time of the slot.
+ * Logs a slot, unless it has a log or its medication was deleted. With `isTakenNow`,
+ * `takenAt` is `nowMs`, the time of the user's press. Otherwise it is the slot's time.
  */
 export function logDose(
   runtime,
-  { medicationId, date, scheduledTime, status, isTakenNow },
+  {
+    medicationId,
+    date,
+    scheduledTime,
+    status,
+    isTakenNow,
+    nowMs = runtime.stores.clock.readCurrentTime().nowMs,
+  },
 ) {
   const medication = selectMedication(runtime.stores, medicationId);
   if (!medication) {
     return undefined;
   }
-  const takenAt = getDefaultTakenAt(
-    { date, scheduledTime, isTakenNow },
-    runtime.stores.clock.readCurrentTime().nowMs,
-  );
+  const takenAt = getDefaultTakenAt({ date, scheduledTime, isTakenNow }, nowMs);
   return insertDoseLog(runtime, medication, {
     date,
     scheduledTime,

@@ -1,5 +1,7 @@
 export const ADHERENCE_DAY_COUNT = 7;
+export const LAST_TAKEN_DAY_COUNT = 90;
 export const DEFAULT_DOSE_TIME = '08:00';
+export const DELETED_MEDICATION_NAME = 'removed med';
 
 // A night runs from `EVENING_START_TIME` to `NIGHT_END_TIME` on the next date.
 export const EVENING_START_TIME = '17:00';

@@ -1,3 +1,4 @@
+import { EVENING_START_TIME, NIGHT_END_TIME } from '../constants/medications';
 import {
   addDays,
   getInstantMs,
@@ -16,8 +17,13 @@ export function getDefaultTakenAt({ date, scheduledTime, isTakenNow }, nowMs) {
 
 /** Returns the date on which the dose of `log` was most likely taken, given its `time`. */
 export function inferTakenDate({ date, scheduledTime }, time, calendarDate) {
+  if (scheduledTime === null) {
+    return date;
+  }
+  if (scheduledTime < NIGHT_END_TIME && time >= EVENING_START_TIME) {
+    return addDays(date, -1);
+  }
   const isAfterMidnight =
-    scheduledTime !== null &&
     date < calendarDate &&
     getMinutesOfDay(scheduledTime) - getMinutesOfDay(time) > HALF_DAY_MINUTES;
   return isAfterMidnight ? addDays(date, 1) : date;

@@ -6,6 +6,7 @@ import { groupBy } from '../utils/arrays';
 import {
   addDays,
   getCalendarDate,
+  getInstantMs,
   getLocalTime,
   getMinutesOfDay,
   getTimestamp,
@@ -19,6 +20,11 @@ export function isAsNeeded(schedule) {
 
 export function isTaken(log) {
   return log?.status === 'taken';
+}
+
+/** Returns the time of the slot of `log`, or the time at which an as-needed dose was taken. */
+export function getLogTime(log) {
+  return log.scheduledTime ?? getLocalTime(log.takenAt ?? log.loggedAt);
 }
 
 /** Returns an object with the `dosage`, `times`, `days` and `active` in force on `date`. */
@@ -43,6 +49,10 @@ export function getInstantSlotKey(instant) {
     date: getCalendarDate(instant),
     time: getLocalTime(instant),
   });
+}
+
+export function isSlotAhead({ date, time }, nowMs) {
+  return getInstantMs(date, time) > nowMs;
 }
 
 /**

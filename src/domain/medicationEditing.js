@@ -1,8 +1,8 @@
 // A time row is one dose in the editor: `{ savedTime, time }`. `savedTime` is its time
 // when the editor opened, or null for an added row. It tells a moved time from a new one.
 import { DEFAULT_DOSE_TIME } from '../constants/medications';
-import { addDays, getCalendarDate, getLocalTime } from '../utils/dateKeys';
-import { getMedicationSchedule, shiftTime } from './doseSlots';
+import { addDays, getCalendarDate } from '../utils/dateKeys';
+import { getMedicationSchedule, isSlotAhead, shiftTime } from './doseSlots';
 import { appendPastSchedule } from './scheduleHistory';
 
 const ADDED_ROW_OFFSET_MINUTES = 5 * 60;
@@ -42,13 +42,14 @@ function restoreSavedTimes(timeRows, savedTimes) {
 }
 
 /**
- * Returns the times that apply for the rest of a day that already has `dateLogs`.
+ * Returns the times that apply for the rest of the date of the non-empty `dateLogs`.
  * Each unlogged time in the result comes from a distinct time that was unlogged
  * before the edit, so no sequence of edits makes a logged dose due again.
  */
 function getTransitionTimes(medication, timeRows, dateLogs, nowMs) {
   const rows = restoreSavedTimes(timeRows, medication.times);
-  const { times } = getMedicationSchedule(medication, getCalendarDate(nowMs));
+  const [{ date }] = dateLogs;
+  const { times } = getMedicationSchedule(medication, date);
   const transitionTimes = times.flatMap(time => {
     const row = rows.find(({ savedTime }) => savedTime === time);
     if (dateLogs.some(log => log.scheduledTime === time)) {
@@ -56,7 +57,9 @@ function getTransitionTimes(medication, timeRows, dateLogs, nowMs) {
       const isRemoved = !row && medication.times.includes(time);
       return isRemoved ? [] : [time];
     }
-    const isKept = row && (row.time === time || row.time > getLocalTime(nowMs));
+    const isKept =
+      row &&
+      (row.time === time || isSlotAhead({ date, time: row.time }, nowMs));
     return isKept ? [row.time] : [];
   });
   return [...new Set(transitionTimes)].sort();
@@ -81,33 +84,36 @@ function getPastSchedules(medication, nextSchedule, logs, calendarDate) {
 
 /**
  * Returns `medication` with `changes` applied from `nowMs`. `changes` may hold `dosage`,
- * `timeRows`, `days` and `active`. `logs` are the medication's logs of the past week.
+ * `timeRows`, `days` and `active`. `logs` are its logs from a week ago through tomorrow,
+ * which can have logs after travel to the west.
  */
 export function applyScheduleEdit(medication, changes, logs, nowMs) {
   const { timeRows = createTimeRows(medication.times) } = changes;
   const calendarDate = getCalendarDate(nowMs);
   const times = timeRows.map(row => row.time).sort();
   const schedule = pickSchedule({ ...medication, ...changes, times });
-  const dateLogs = logs.filter(log => log.date === calendarDate);
-  const transitionSchedule = {
-    ...schedule,
-    times:
+
+  function getDateSchedule(date) {
+    const dateLogs = logs.filter(log => log.date === date);
+    const dateTimes =
       dateLogs.length > 0
         ? getTransitionTimes(medication, timeRows, dateLogs, nowMs)
-        : times,
-    lastDate: calendarDate,
-  };
-  const pastSchedules = getPastSchedules(
+        : times;
+    return { ...schedule, times: dateTimes, lastDate: date };
+  }
+
+  const todaySchedule = getDateSchedule(calendarDate);
+  const tomorrowSchedule = getDateSchedule(addDays(calendarDate, 1));
+  const scheduleHistory = getPastSchedules(
     medication,
-    transitionSchedule,
+    todaySchedule,
     logs,
     calendarDate,
   );
-  return {
-    ...medication,
-    ...schedule,
-    scheduleHistory: isSameSchedule(transitionSchedule, schedule)
-      ? pastSchedules
-      : [...pastSchedules, transitionSchedule],
-  };
+  if (!isSameSchedule(tomorrowSchedule, schedule)) {
+    scheduleHistory.push(todaySchedule, tomorrowSchedule);
+  } else if (!isSameSchedule(todaySchedule, schedule)) {
+    scheduleHistory.push(todaySchedule);
+  }
+  return { ...medication, ...schedule, scheduleHistory };
 }

@@ -7,8 +7,8 @@ const SKIP_ACTION = { name: 'skip', label: 'Log as skipped' };
 /** Returns the `Control` props of an unlogged slot: a press is taken and a long press is skipped. */
 export function useDoseControl({ medication, date, time, isTakenNow }) {
   const { haptics } = useRuntime().services;
-  const logTaken = useAction(logDose, 'Logged as taken');
-  const logSkipped = useAction(logDose, 'Logged as skipped');
+  const logTakenDose = useAction(logDose, 'Logged as taken');
+  const logSkippedDose = useAction(logDose, 'Logged as skipped');
   const dose = {
     medicationId: medication.id,
     date,
@@ -18,12 +18,12 @@ export function useDoseControl({ medication, date, time, isTakenNow }) {
 
   function handleTake() {
     haptics.playTick();
-    logTaken({ ...dose, status: 'taken' });
+    logTakenDose({ ...dose, status: 'taken' });
   }
 
   function handleSkip() {
     haptics.playTick();
-    logSkipped({ ...dose, status: 'skipped' });
+    logSkippedDose({ ...dose, status: 'skipped' });
   }
 
   return {

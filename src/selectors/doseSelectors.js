@@ -4,11 +4,15 @@ import {
   NIGHT_END_TIME,
 } from '../constants/medications';
 import { calculateAdherence, filterCountedSlots } from '../domain/adherence';
-import { getSlotKey, isTaken } from '../domain/doseSlots';
-import { groupBy, sortBy, sortByDescending } from '../utils/arrays';
-import { formatRelativeDate } from '../utils/dateFormat';
-import { addDays, getLocalTime, listDatesEndingOn } from '../utils/dateKeys';
-import { readDateRange, readNewestMonths } from './collectionSelectors';
+import { getLogTime, getSlotKey, isTaken } from '../domain/doseSlots';
+import { groupBy, sortBy } from '../utils/arrays';
+import {
+  addDays,
+  getInstantMs,
+  getLocalTime,
+  listDatesEndingOn,
+} from '../utils/dateKeys';
+import { listMonthKeys, readDateRange } from './collectionSelectors';
 import {
   selectDoseLogs,
   selectDoseSlots,
@@ -16,27 +20,36 @@ import {
   selectMedications,
 } from './medicationSelectors';
 
-const LAST_TAKEN_LOOKBACK_DAYS = 90;
-
 function selectWeekDates({ clock }) {
   return listDatesEndingOn(clock.getValue('calendarDate'), ADHERENCE_DAY_COUNT);
 }
 
-/** Returns the time of the slot of `log`, or the time at which an as-needed dose was taken. */
-function getLogTime(log) {
-  return log.scheduledTime ?? getLocalTime(log.takenAt ?? log.loggedAt);
+/** Returns the date from which logs show whether `medication` started before `date`. */
+function selectLookbackDate({ doseLogs }, { id, createdAt }, date) {
+  if (createdAt) {
+    // The grid reaches back one week, so no slot is logged earlier than that before `createdAt`.
+    return addDays(date, -ADHERENCE_DAY_COUNT);
+  }
+  const isEarlierSlotLog = log =>
+    log.medicationId === id && log.scheduledTime !== null && log.date < date;
+  const month = listMonthKeys(doseLogs).find(key =>
+    doseLogs.getPartition(key).some(isEarlierSlotLog),
+  );
+  return month ? `${month}-01` : date;
 }
 
 /** Returns the slots of `medication` on `dates` that count towards adherence. */
 export function selectCountedSlots(stores, medication, dates) {
-  // The grid reaches back one week, so no slot is logged earlier than that before `createdAt`.
+  const slots = selectDoseSlots(stores, dates, [medication]);
+  if (slots.length === 0) {
+    return slots;
+  }
   const logs = selectDoseLogs(
     stores,
     medication.id,
-    addDays(dates[0], -ADHERENCE_DAY_COUNT),
+    selectLookbackDate(stores, medication, dates[0]),
     dates[dates.length - 1],
   );
-  const slots = selectDoseSlots(stores, dates, [medication]);
   return filterCountedSlots(
     slots,
     medication,
@@ -65,23 +78,9 @@ export function selectWeekGrid(stores, medication) {
   return { dates, rows: sortBy(rows, row => row.time) };
 }
 
-/** Returns the latest `takenAt` within `LAST_TAKEN_LOOKBACK_DAYS`, or ''. */
-export function selectLastTakenAt(stores, medicationId) {
-  const calendarDate = stores.clock.getValue('calendarDate');
-  // After travel to the west, the latest log can be dated tomorrow.
-  return selectDoseLogs(
-    stores,
-    medicationId,
-    addDays(calendarDate, -LAST_TAKEN_LOOKBACK_DAYS),
-    addDays(calendarDate, 1),
-  )
-    .filter(isTaken)
-    .reduce((latest, { takenAt }) => (takenAt > latest ? takenAt : latest), '');
-}
-
-/** Returns the as-needed doses on the two `dates`, in the shape of logged slots. */
+/** Returns the as-needed doses on `dates`, in the shape of logged slots. */
 function selectAsNeededDoses(stores, dates) {
-  return readDateRange(stores.doseLogs, ...dates)
+  return readDateRange(stores.doseLogs, dates[0], dates[dates.length - 1])
     .filter(log => log.scheduledTime === null)
     .map(log => ({
       medication: selectMedication(stores, log.medicationId),
@@ -93,39 +92,30 @@ function selectAsNeededDoses(stores, dates) {
     .filter(dose => dose.medication);
 }
 
-/** Returns today's logged and pending doses, and last evening's until `NIGHT_END_TIME`. */
+/**
+ * Returns today's logged and pending doses, and last evening's until `NIGHT_END_TIME`.
+ * A dose of another date is included when it was taken in the current night or daytime.
+ */
 export function selectTodayDoses(stores) {
-  const dates = listDatesEndingOn(stores.clock.getValue('calendarDate'), 2);
-  const [previousDate, date] = dates;
+  const calendarDate = stores.clock.getValue('calendarDate');
   const isNight = getLocalTime(stores.clock.getValue('nowMs')) < NIGHT_END_TIME;
-  const firstKey = isNight
-    ? getSlotKey({ date: previousDate, time: EVENING_START_TIME })
-    : getSlotKey({ date, time: '00:00' });
+  const periodStart = isNight
+    ? { date: addDays(calendarDate, -1), time: EVENING_START_TIME }
+    : { date: calendarDate, time: NIGHT_END_TIME };
+  const periodStartMs = getInstantMs(periodStart.date, periodStart.time);
+  const isCurrentSlot = ({ date, time }) =>
+    date === calendarDate ||
+    (date === periodStart.date && time >= periodStart.time);
+  const isTakenInPeriod = ({ log }) =>
+    isTaken(log) && Date.parse(log.takenAt) >= periodStartMs;
+
+  // An old notification logs an earlier slot. After travel to the west, a log can be dated tomorrow.
+  const dates = [...selectWeekDates(stores), addDays(calendarDate, 1)];
   const doses = [
     ...selectDoseSlots(stores, dates),
     ...selectAsNeededDoses(stores, dates),
-  ];
-  return sortBy(
-    doses.filter(
-      dose => (dose.log || dose.isPending) && getSlotKey(dose) >= firstKey,
-    ),
-    getSlotKey,
-  );
-}
-
-/** Returns the dose history with one section for each date, newest first. */
-export function selectDoseHistoryPage(stores, minCount) {
-  const calendarDate = stores.clock.getValue('calendarDate');
-  const page = readNewestMonths(stores.doseLogs, minCount);
-  const sections = [...groupBy(page.records, log => log.date)].map(
-    ([date, logs]) => ({
-      key: date,
-      title: formatRelativeDate(date, calendarDate),
-      records: sortByDescending(logs, getLogTime),
-    }),
-  );
-  return {
-    ...page,
-    sections: sortByDescending(sections, section => section.key),
-  };
+  ]
+    .filter(dose => dose.log || dose.isPending)
+    .filter(dose => isCurrentSlot(dose) || isTakenInPeriod(dose));
+  return sortBy(doses, getSlotKey);
 }

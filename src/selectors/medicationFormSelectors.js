@@ -61,7 +61,7 @@ export function selectEditedMedication(stores, medication, changes, nowMs) {
     stores,
     medication.id,
     addDays(date, -ADHERENCE_DAY_COUNT),
-    date,
+    addDays(date, 1),
   );
   return applyScheduleEdit(medication, changes, logs, nowMs);
 }

@@ -180,6 +180,17 @@ test.each(['2027-03-02T23:40', '2027-03-03T00:10'])(
   },
 );
 
+test('after travel to the west, moving a dose that is logged for tomorrow does not make it due', () => {
+  const runtime = createTestRuntime(
+    buildMedicationData({}, [{ date: '2027-03-02' }, { date: '2027-03-03' }]),
+  );
+
+  editTimes(runtime, ['08:00', '09:00']);
+
+  expect(describeSlots(runtime, '2027-03-03')).toEqual(['08:00 taken']);
+  expect(describeSlots(runtime, '2027-03-04')).toEqual(['09:00 pending']);
+});
+
 test("a pause after midnight ends last evening's pending slot", () => {
   const runtime = createTestRuntime(buildMedicationData({ times: ['23:30'] }));
   setRuntimeTime(runtime, '2027-03-03T00:10');

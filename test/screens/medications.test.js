@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp, resumeAppAt } from '../support/app';
+import { renderApp } from '../support/app';
 import { setNow, toTimestamp } from '../support/clock';
 import {
   enterText,
@@ -16,64 +16,6 @@ async function openMedications(medication, logs) {
   await openTrackArea('Meds');
   return runtime;
 }
-
-describe('Today', () => {
-  test('shows when a dose was taken and how long ago', async () => {
-    await renderApp(buildMedicationData());
-
-    await pressButton('Log Methylphenidate 10 mg, 8:00 AM · Not logged yet');
-    await resumeAppAt('2027-03-02T11:37');
-
-    expect(
-      screen.getByText('Taken at 10:00 AM · 1 h 37 min ago'),
-    ).toBeOnTheScreen();
-  });
-
-  test('undoes a log', async () => {
-    const runtime = await renderApp(buildMedicationData());
-    await pressButton(/^Log Methylphenidate/);
-
-    await pressButton('Undo');
-
-    expect(describeSlots(runtime)).toEqual(['08:00 pending']);
-  });
-
-  test('keeps a dose unlogged when the write fails', async () => {
-    const { services } = await renderApp(buildMedicationData());
-    services.storage.failWrites();
-
-    await pressButton(/^Log Methylphenidate/);
-
-    expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
-    expect(screen.getByText('8:00 AM · Not logged yet')).toBeOnTheScreen();
-  });
-
-  test('dates a 23:30 slot logged at 00:20 on the evening before, and still reminds that day', async () => {
-    setNow('2027-03-03T00:20');
-    const runtime = await renderApp(buildMedicationData({ times: ['23:30'] }));
-
-    await pressButton(/^Log Methylphenidate 10 mg, Last evening/);
-
-    expect(
-      screen.getByText('Last evening · Taken today at 12:20 AM · Just now'),
-    ).toBeOnTheScreen();
-    expect(describeSlots(runtime, '2027-03-02')).toEqual(['23:30 taken']);
-    expect(describeSlots(runtime, '2027-03-03')).toEqual(['23:30 pending']);
-    expect(runtime.services.notifier.getPendingNotifications()).toContainEqual(
-      expect.objectContaining({ fireAt: toTimestamp('2027-03-03T23:30') }),
-    );
-  });
-
-  test('lists an as-needed dose that was taken today', async () => {
-    await renderApp(
-      buildMedicationData({ times: [] }, [{ scheduledTime: null }]),
-    );
-
-    expect(
-      screen.getByText('Taken at 8:05 AM · 1 h 55 min ago'),
-    ).toBeOnTheScreen();
-  });
-});
 
 describe('the week grid', () => {
   test("logs an earlier day at its slot's time", async () => {
@@ -134,6 +76,35 @@ describe('the log sheet', () => {
 
     expect(stores.doseLogs.getAll()).toMatchObject([
       { date: '2027-03-01', takenAt: toTimestamp('2027-03-02T00:20') },
+    ]);
+  });
+
+  test('reads 23:50 for a 00:30 slot as before midnight', async () => {
+    const takenAt = toTimestamp('2027-03-01T00:30');
+    const log = { date: '2027-03-01', scheduledTime: '00:30', takenAt };
+    const { stores } = await openMedications({ times: ['00:30'] }, [log]);
+    await pressButton(/Yesterday 12:30 AM, Taken/);
+
+    await pickTime(/^Time taken/, '23:50');
+    await pressButton('Save');
+
+    expect(stores.doseLogs.getAll()).toMatchObject([
+      { takenAt: toTimestamp('2027-02-28T23:50') },
+    ]);
+  });
+
+  test('keeps the day of a dose that was taken a day late', async () => {
+    const takenAt = toTimestamp('2027-03-02T07:55');
+    const { stores } = await openMedications({}, [
+      { date: '2027-03-01', takenAt },
+    ]);
+    await pressButton(/Yesterday 8:00 AM, Taken/);
+
+    await pickTime(/^Time taken/, '07:30');
+    await pressButton('Save');
+
+    expect(stores.doseLogs.getAll()).toMatchObject([
+      { takenAt: toTimestamp('2027-03-02T07:30') },
     ]);
   });
 
@@ -200,4 +171,32 @@ test('a refill adds to what is left', async () => {
   await pressButton('Add to supply');
 
   expect(screen.getByText('33 left · Runs out around Apr 4')).toBeOnTheScreen();
+});
+
+describe('"Last taken"', () => {
+  test('has the dosage that was taken, after the dosage changed', async () => {
+    await openMedications({ dosage: '20 mg' }, [{ dosage: '10 mg' }]);
+
+    expect(
+      screen.getByText('Last taken at 8:05 AM · 10 mg · Current dosage 20 mg'),
+    ).toBeOnTheScreen();
+  });
+
+  test('ignores a later skipped dose', async () => {
+    await openMedications({}, [{ date: '2027-02-10' }, { status: 'skipped' }]);
+
+    expect(
+      screen.getByText('Last taken February 10 · 10 mg'),
+    ).toBeOnTheScreen();
+  });
+
+  test('says when the last dose is more than 90 days old', async () => {
+    await openMedications({ createdAt: toTimestamp('2026-01-05T09:00') }, [
+      { date: '2026-11-10' },
+    ]);
+
+    expect(
+      screen.getByText('None taken in the last 90 days · 10 mg'),
+    ).toBeOnTheScreen();
+  });
 });

@@ -75,6 +75,15 @@ test('logs of a deleted medication do not count', () => {
   expect(getAdherence({ doseLogs }).slotCount).toBe(0);
 });
 
+test('without createdAt, slots count from a first log that is months old', () => {
+  const data = buildMedicationData({ createdAt: null }, [
+    { date: '2026-11-10' },
+    { date: '2027-03-02' },
+  ]);
+
+  expect(getAdherence(data)).toMatchObject({ takenCount: 1, slotCount: 7 });
+});
+
 describe('against a naive reference', () => {
   const TIMES = ['06:00', '08:00', '13:00', '23:30'];
   const DATES = listDatesEndingOn('2027-03-02', 13);

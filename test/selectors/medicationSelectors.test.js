@@ -1,9 +1,7 @@
-import {
-  selectDoseHistoryPage,
-  selectTodayDoses,
-} from '../../src/selectors/doseSelectors';
+import { selectDoseHistoryPage } from '../../src/selectors/doseHistorySelectors';
+import { selectTodayDoses } from '../../src/selectors/doseSelectors';
 import { selectMedicationsStatusText } from '../../src/selectors/medicationSelectors';
-import { setNow } from '../support/clock';
+import { setNow, toTimestamp } from '../support/clock';
 import { buildMedicationData, describeSlots } from '../support/medications';
 import { createTestRuntime } from '../support/runtime';
 
@@ -33,6 +31,17 @@ test.each([
   expect(
     selectTodayDoses(stores).map(dose => `${dose.date} ${dose.time}`),
   ).toEqual(expectedSlots);
+});
+
+test('a 23:30 slot taken at 00:20 leaves Today at 04:00', () => {
+  setNow('2027-03-03T04:00');
+  const { stores } = createTestRuntime(
+    buildMedicationData({ times: ['23:30'] }, [
+      { scheduledTime: '23:30', takenAt: toTimestamp('2027-03-03T00:20') },
+    ]),
+  );
+
+  expect(selectTodayDoses(stores)).toMatchObject([{ date: '2027-03-03' }]);
 });
 
 test('duplicate and unsorted times give one slot each, in order', () => {

@@ -3,7 +3,7 @@ import EmptyState from '../../components/common/EmptyState';
 import DetailLayout from '../../components/layout/DetailLayout';
 import GroupedList from '../../components/layout/GroupedList';
 import { usePagedSelector } from '../../hooks/usePagedSelector';
-import { selectDoseHistoryPage } from '../../selectors/doseSelectors';
+import { selectDoseHistoryPage } from '../../selectors/doseHistorySelectors';
 import DoseHistoryRow from './components/DoseHistoryRow';
 
 const DoseHistoryScreen = () => {

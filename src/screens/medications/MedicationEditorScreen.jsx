@@ -22,7 +22,7 @@ import SupplyFields from './components/SupplyFields';
 const MedicationEditorScreen = ({ route }) => {
   const medicationId = route.params?.medicationId;
   const openSheet = useSheet();
-  const setActive = useAction(setMedicationActive, 'Medication paused');
+  const saveActiveState = useAction(setMedicationActive, 'Medication paused');
   const removeMedication = useAction(deleteMedication, 'Medication deleted');
   const form = useEditorForm({
     schema: medicationFormSchema,
@@ -34,17 +34,11 @@ const MedicationEditorScreen = ({ route }) => {
   const { values, initialValues, updateValues, getFieldProps } = form;
   const isExisting = values.id === medicationId;
 
-  const handlePause = () => {
-    if (setActive(medicationId, false)) {
-      form.closeForm();
-    }
-  };
+  const handlePause = () =>
+    form.closeFormOnSuccess(saveActiveState(medicationId, false));
 
-  const handleDelete = () => {
-    if (removeMedication(medicationId)) {
-      form.closeForm();
-    }
-  };
+  const handleDelete = () =>
+    form.closeFormOnSuccess(removeMedication(medicationId));
 
   const handleDeletePress = () =>
     openSheet(ActionSheet, {

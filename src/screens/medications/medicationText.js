@@ -1,3 +1,7 @@
+import {
+  DELETED_MEDICATION_NAME,
+  LAST_TAKEN_DAY_COUNT,
+} from '../../constants/medications';
 import { isTaken } from '../../domain/doseSlots';
 import {
   formatInstantTime,
@@ -5,18 +9,20 @@ import {
   formatRelativeDateInSentence,
   formatShortDate,
   formatTime,
-  formatTimeAgo,
 } from '../../utils/dateFormat';
-import {
-  countDaysBetween,
-  getCalendarDate,
-  getInstantMs,
-} from '../../utils/dateKeys';
-import { joinDetails } from '../../utils/textFormat';
+import { countDaysBetween, getCalendarDate } from '../../utils/dateKeys';
+import { getExcerpt, joinDetails } from '../../utils/textFormat';
+
+const SHORT_NAME_LENGTH = 60;
 
 /** `medication` is undefined once it is deleted. */
 export function getMedicationName(medication) {
-  return medication?.name ?? 'removed med';
+  return medication?.name ?? DELETED_MEDICATION_NAME;
+}
+
+/** Returns the name at a length that leaves room for the fields of a sheet. */
+export function getShortMedicationName(medication) {
+  return getExcerpt(getMedicationName(medication), SHORT_NAME_LENGTH);
 }
 
 /** Returns "at 8:04 AM" when `takenAt` is on `impliedDate`, otherwise "yesterday at 8:04 AM". */
@@ -29,13 +35,38 @@ function formatTakenAt(takenAt, impliedDate, calendarDate, locale) {
 }
 
 /** Returns "Last taken at 8:04 AM". A dose from before yesterday has only its day. */
-export function formatLastTaken(takenAt, calendarDate, locale) {
+function formatLastTaken(takenAt, calendarDate, locale) {
   const date = getCalendarDate(takenAt);
   const text =
     countDaysBetween(date, calendarDate) > 1
       ? formatRelativeDate(date, calendarDate)
       : formatTakenAt(takenAt, calendarDate, calendarDate, locale);
   return `Last taken ${text}`;
+}
+
+/** Returns "Last taken at 8:04 AM · 10 mg". `lastTakenLog` is a `selectLastTakenLog` result. */
+export function formatMedicationDetails(
+  { dosage, createdAt },
+  lastTakenLog,
+  calendarDate,
+  locale,
+) {
+  if (!lastTakenLog) {
+    const isRecentlyAdded =
+      createdAt &&
+      countDaysBetween(getCalendarDate(createdAt), calendarDate) <=
+        LAST_TAKEN_DAY_COUNT;
+    return joinDetails(
+      !isRecentlyAdded && `None taken in the last ${LAST_TAKEN_DAY_COUNT} days`,
+      dosage,
+    );
+  }
+  const takenDosage = lastTakenLog.dosage || dosage;
+  return joinDetails(
+    formatLastTaken(lastTakenLog.takenAt, calendarDate, locale),
+    takenDosage,
+    dosage && dosage !== takenDosage && `Current dosage ${dosage}`,
+  );
 }
 
 /** Returns "Skipped" or "Taken at 8:04 AM", with the day when it is not the date of `log`. */
@@ -50,25 +81,6 @@ export function formatLogSlot({ scheduledTime }, locale) {
   return scheduledTime
     ? `${formatTime(scheduledTime, locale)} dose`
     : 'As needed';
-}
-
-/** Returns the second line of a dose on Today. */
-export function formatDoseDetails({ date, time, log }, nowMs, locale) {
-  const calendarDate = getCalendarDate(nowMs);
-  const dateText = date < calendarDate && 'Last evening';
-  if (isTaken(log)) {
-    return joinDetails(
-      dateText,
-      formatLogStatus(log, calendarDate, locale),
-      formatTimeAgo(log.takenAt, nowMs),
-    );
-  }
-  const unloggedText = getInstantMs(date, time) <= nowMs && 'Not logged yet';
-  return joinDetails(
-    dateText,
-    formatTime(time, locale),
-    log ? 'Skipped' : unloggedText,
-  );
 }
 
 export function formatDeferredNote(slots, calendarDate, locale) {

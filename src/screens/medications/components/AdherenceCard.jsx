@@ -18,7 +18,7 @@ const AdherenceCard = () => {
         tone="teal"
         size="large"
         progress={hasSlots ? takenCount / slotCount : 0}
-        label={hasSlots ? `${percentage}%` : ''}
+        label={hasSlots ? `${percentage}%` : '–'}
       />
       <View className="shrink grow basis-40">
         <AppText role="heading" aria-level={2} variant="heading">

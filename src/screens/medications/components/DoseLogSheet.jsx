@@ -13,7 +13,7 @@ import { useLocale } from '../../../hooks/useLocale';
 import { formatFullDate } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/textFormat';
 import { DOSE_STATUS_OPTIONS } from '../doseStatusOptions';
-import { formatLogSlot, getMedicationName } from '../medicationText';
+import { formatLogSlot, getShortMedicationName } from '../medicationText';
 import TakenAtField from './TakenAtField';
 
 /** Corrects or clears `log`. `isTakenNow` applies when a skipped dose becomes a taken one. */
@@ -46,7 +46,7 @@ const DoseLogSheet = ({ log, medication, isTakenNow, onClose }) => {
 
   return (
     <SheetPanel
-      title={getMedicationName(medication)}
+      title={getShortMedicationName(medication)}
       message={joinDetails(
         formatFullDate(log.date),
         formatLogSlot(log, locale),

@@ -1,52 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
 import { logAsNeededDose } from '../../../actions/doseActions';
-import { setMedicationActive } from '../../../actions/medicationActions';
 import Button from '../../../components/common/Button';
 import ListRow from '../../../components/common/ListRow';
 import { ROUTES } from '../../../constants/routes';
+import { useRuntime } from '../../../context/RuntimeContext';
 import { isAsNeeded } from '../../../domain/doseSlots';
 import { useAction } from '../../../hooks/useAction';
 import { useCalendarDate } from '../../../hooks/useClock';
 import { useLocale } from '../../../hooks/useLocale';
 import { useSelector } from '../../../hooks/useSelector';
-import { selectLastTakenAt } from '../../../selectors/doseSelectors';
-import { joinDetails } from '../../../utils/textFormat';
-import { formatLastTaken } from '../medicationText';
+import { selectLastTakenLog } from '../../../selectors/doseHistorySelectors';
+import { formatMedicationDetails } from '../medicationText';
 import MedicationIcon from './MedicationIcon';
 
 const MedicationRow = ({ medication }) => {
-  const { id, name, dosage, active } = medication;
+  const { id, name, active } = medication;
+  const { haptics } = useRuntime().services;
   const navigation = useNavigation();
   const calendarDate = useCalendarDate();
   const locale = useLocale();
-  const lastTakenAt = useSelector(selectLastTakenAt, id);
-  const logTaken = useAction(logAsNeededDose, 'Logged as taken');
-  const setActive = useAction(setMedicationActive, 'Medication resumed');
-  const action = active
-    ? isAsNeeded(medication) && {
-        label: 'Log',
-        onPress: () => logTaken(medication),
-      }
-    : { label: 'Resume', onPress: () => setActive(id, true) };
+  const lastTakenLog = useSelector(selectLastTakenLog, id);
+  const logTakenDose = useAction(logAsNeededDose, 'Logged as taken');
+
+  const handleLog = () => {
+    haptics.playTick();
+    logTakenDose(medication);
+  };
 
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(
-        lastTakenAt && formatLastTaken(lastTakenAt, calendarDate, locale),
-        dosage,
+      subtitle={formatMedicationDetails(
+        medication,
+        lastTakenLog,
+        calendarDate,
+        locale,
       )}
       leading={<MedicationIcon medication={medication} />}
       onPress={() =>
         navigation.navigate(ROUTES.medicationEditor, { medicationId: id })
       }
       trailingControl={
-        action && (
+        active &&
+        isAsNeeded(medication) && (
           <Button
             variant="secondary"
             size="small"
-            accessibleName={`${action.label} ${name}`}
-            {...action}
+            label="Log"
+            accessibleName={`Log ${name}`}
+            onPress={handleLog}
           />
         )
       }

@@ -8,6 +8,7 @@ import {
 } from '../../../domain/schemas/medicationFormSchemas';
 import { useEditorForm } from '../../../hooks/useEditorForm';
 import { joinDetails } from '../../../utils/textFormat';
+import { getShortMedicationName } from '../medicationText';
 
 const RefillSheet = ({ medication, remainingAmount, onClose }) => {
   const { getFieldProps, submitForm } = useEditorForm({
@@ -31,7 +32,10 @@ const RefillSheet = ({ medication, remainingAmount, onClose }) => {
   return (
     <SheetPanel
       title="Add a refill"
-      message={joinDetails(medication.name, `${remainingAmount} left`)}
+      message={joinDetails(
+        getShortMedicationName(medication),
+        `${remainingAmount} left`,
+      )}
       onClose={onClose}
     >
       <TextField

@@ -15,22 +15,27 @@ import {
   getTimestamp,
 } from '../../../utils/dateKeys';
 
-/** Edits the `takenAt` timestamp of `log`. Until a date is chosen, the date follows the time. */
+/**
+ * Edits the `takenAt` timestamp of `log`. The date is inferred from the time, unless
+ * the user chose one or the stored date is neither the slot's nor the inferred one.
+ */
 const TakenAtField = ({ log, value, onChange, error }) => {
   const calendarDate = useCalendarDate();
   const openSheet = useSheet();
-  const [isDateChosen, setIsDateChosen] = useState(false);
   const date = getCalendarDate(value);
   const time = getLocalTime(value);
+  const [isDateFixed, setIsDateFixed] = useState(
+    date !== log.date && date !== inferTakenDate(log, time, calendarDate),
+  );
   const dateText = formatRelativeDate(date, calendarDate);
 
   const handleDateChange = newDate => {
-    setIsDateChosen(true);
+    setIsDateFixed(true);
     onChange(getTimestamp(getInstantMs(newDate, time)));
   };
 
   const handleTimeChange = newTime => {
-    const newDate = isDateChosen
+    const newDate = isDateFixed
       ? date
       : inferTakenDate(log, newTime, calendarDate);
     onChange(getTimestamp(getInstantMs(newDate, newTime)));

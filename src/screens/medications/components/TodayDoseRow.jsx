@@ -5,17 +5,18 @@ import CheckMark from '../../../components/common/CheckMark';
 import Control from '../../../components/common/Control';
 import IconDisc from '../../../components/common/IconDisc';
 import ListRow from '../../../components/common/ListRow';
-import { isTaken } from '../../../domain/doseSlots';
-import { useNowMs } from '../../../hooks/useClock';
+import { isSlotAhead, isTaken } from '../../../domain/doseSlots';
+import { useNowMs, useToday } from '../../../hooks/useClock';
 import { useDoseControl } from '../../../hooks/useDoseControl';
 import { useLocale } from '../../../hooks/useLocale';
 import { useSheet } from '../../../hooks/useSheet';
-import { formatDoseDetails } from '../medicationText';
+import { formatDoseDetails } from '../todayDoseText';
 import DoseLogSheet from './DoseLogSheet';
 import MedicationIcon from './MedicationIcon';
 
 const TodayDoseRow = ({ medication, date, time, dosage, log, onPress }) => {
   const nowMs = useNowMs();
+  const today = useToday();
   const locale = useLocale();
   const openSheet = useSheet();
   const controlProps = useDoseControl({
@@ -25,7 +26,7 @@ const TodayDoseRow = ({ medication, date, time, dosage, log, onPress }) => {
     isTakenNow: true,
   });
   const title = `${medication.name} ${dosage}`.trim();
-  const details = formatDoseDetails({ date, time, log }, nowMs, locale);
+  const details = formatDoseDetails({ date, time, log }, nowMs, today, locale);
 
   return (
     <ListRow
@@ -52,7 +53,7 @@ const TodayDoseRow = ({ medication, date, time, dosage, log, onPress }) => {
           </Control>
         ) : (
           <Button
-            variant="secondary"
+            variant={isSlotAhead({ date, time }, nowMs) ? 'muted' : 'secondary'}
             size="small"
             label="Log"
             accessibleName={`Log ${title}, ${details}`}

@@ -1,12 +1,10 @@
 import { View } from 'react-native';
-import AppText from '../../../components/common/AppText';
 import Caption from '../../../components/common/Caption';
-import WeekdayHeader from '../../../components/common/WeekdayHeader';
+import PastWeekHeader from '../../../components/common/PastWeekHeader';
 import { useLocale } from '../../../hooks/useLocale';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectWeekGrid } from '../../../selectors/doseSelectors';
 import { formatTime } from '../../../utils/dateFormat';
-import { getWeekday } from '../../../utils/dateKeys';
 import { joinDetails } from '../../../utils/textFormat';
 import DoseCell from './DoseCell';
 
@@ -31,16 +29,7 @@ const WeekGrid = ({ medication }) => {
   }
   return (
     <View className="gap-1 px-3 pb-3.5">
-      <View aria-hidden className="flex-row">
-        <View className="flex-[6]">
-          <WeekdayHeader weekdays={dates.slice(0, -1).map(getWeekday)} />
-        </View>
-        <View className="flex-1 items-center">
-          <AppText variant="cell" color="teal" className="w-12 text-center">
-            Today
-          </AppText>
-        </View>
-      </View>
+      <PastWeekHeader dates={dates} tone="teal" />
       {rows.map(({ time, slots }) => (
         <View key={time}>
           <Caption variant="captionBold" className="px-1.5">
