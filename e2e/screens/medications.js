@@ -15,6 +15,20 @@ const FILLED_SCENARIOS = ['sample', 'longText'];
 module.exports = [
   { name: 'medications', scenarios: ALL_SCENARIOS, steps: OPEN_MEDICATIONS },
   {
+    name: 'medications-first',
+    scenarios: ['empty'],
+    steps: [
+      ...OPEN_NEW_EDITOR,
+      ['textbox', 'Name', 'Atomoxetine'],
+      ['button', 'Save'],
+    ],
+  },
+  {
+    name: 'medications-dosage-changed',
+    scenarios: ['sample'],
+    steps: [...OPEN_EDITOR, ['textbox', 'Dosage', '20 mg'], ['button', 'Save']],
+  },
+  {
     name: 'medications-paused',
     scenarios: ['sample'],
     steps: [...OPEN_DELETE_SHEET, ['button', 'Pause instead']],
@@ -56,6 +70,24 @@ module.exports = [
     steps: [...OPEN_MEDICATIONS, ['button', /^Refill /]],
   },
   {
+    name: 'refill-sheet-invalid',
+    scenarios: ['sample'],
+    steps: [
+      ...OPEN_MEDICATIONS,
+      ['button', /^Refill /],
+      ['button', 'Add to supply'],
+    ],
+  },
+  {
+    name: 'dose-history-deleted-medication',
+    scenarios: ['sample'],
+    steps: [
+      ...OPEN_DELETE_SHEET,
+      ['button', 'Delete'],
+      ['button', 'Dose history'],
+    ],
+  },
+  {
     name: 'dose-history',
     scenarios: ALL_SCENARIOS,
     steps: [...OPEN_MEDICATIONS, ['button', 'Dose history']],
@@ -64,5 +96,14 @@ module.exports = [
     name: 'appointment-summary',
     scenarios: ALL_SCENARIOS,
     steps: [...OPEN_MEDICATIONS, ['button', 'Appointment summary']],
+  },
+  {
+    name: 'appointment-summary-deleted-medication',
+    scenarios: ['sample'],
+    steps: [
+      ...OPEN_DELETE_SHEET,
+      ['button', 'Delete'],
+      ['button', 'Appointment summary'],
+    ],
   },
 ];

@@ -1,7 +1,13 @@
-import { MS_PER_MINUTE } from '../constants/time';
+import { EVERY_DAY, MS_PER_MINUTE } from '../constants/time';
 import { groupBy, sortBy } from '../utils/arrays';
 import { addDays, getCalendarDate, getInstantMs } from '../utils/dateKeys';
-import { getMedicationSchedule, isTaken, shiftTime } from './doseSlots';
+import { formatCount } from '../utils/textFormat';
+import {
+  getMedicationSchedule,
+  isAsNeeded,
+  isTaken,
+  shiftTime,
+} from './doseSlots';
 
 /** An earlier day that was filled in has its slot's time, which the user did not report. */
 function hasReportedTime(log) {
@@ -38,7 +44,25 @@ export function listUsualTimes(logs) {
   });
 }
 
-/** Returns `{ date, description }` for each addition, dosage change, pause and resume on `dates`. */
+/** Returns "as needed", "2 doses a day" or "1 dose a day on 5 days a week". */
+function formatFrequency(schedule) {
+  if (isAsNeeded(schedule)) {
+    return 'as needed';
+  }
+  const dailyText = `${formatCount(schedule.times.length, 'dose')} a day`;
+  return schedule.days.length === EVERY_DAY.length
+    ? dailyText
+    : `${dailyText} on ${formatCount(schedule.days.length, 'day')} a week`;
+}
+
+/** Returns null when the texts are equal. */
+function formatChange(previousText, currentText) {
+  return previousText === currentText
+    ? null
+    : `Changed from ${previousText} to ${currentText}`;
+}
+
+/** Returns `{ date, description }` for each addition, dosage or frequency change, pause and resume on `dates`. */
 export function listMedicationChanges(medication, dates) {
   const creationDate =
     medication.createdAt && getCalendarDate(medication.createdAt);
@@ -47,8 +71,11 @@ export function listMedicationChanges(medication, dates) {
     const current = getMedicationSchedule(medication, date);
     const descriptions = [
       date === creationDate && 'Added to Amble',
-      current.dosage !== previous.dosage &&
-        `Changed from ${previous.dosage || 'no dosage'} to ${current.dosage || 'no dosage'}`,
+      formatChange(
+        previous.dosage || 'no dosage',
+        current.dosage || 'no dosage',
+      ),
+      formatChange(formatFrequency(previous), formatFrequency(current)),
       current.active !== previous.active &&
         (current.active ? 'Resumed' : 'Paused'),
     ];
@@ -57,6 +84,18 @@ export function listMedicationChanges(medication, dates) {
       .filter(Boolean)
       .map(description => ({ date, description }));
   });
+}
+
+/** Returns `{ date, description }` for each change of dosage between the chronological `logs`. */
+export function listLoggedDosageChanges(logs) {
+  const dosageLogs = logs.filter(log => log.dosage);
+  return dosageLogs
+    .slice(1)
+    .map(({ date, dosage }, index) => ({
+      date,
+      description: formatChange(dosageLogs[index].dosage, dosage),
+    }))
+    .filter(change => change.description);
 }
 
 export function countAsNeededUse(logs) {

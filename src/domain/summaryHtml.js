@@ -1,6 +1,7 @@
 import { DISCLAIMER } from '../constants/messages';
 import { SUMMARY_TEXT } from '../constants/summaryText';
 import { PALETTES } from '../constants/tokens';
+import { escapeHtml } from '../utils/html';
 
 const { accent, foreground, foregroundMuted, outline, teal } = PALETTES.light;
 
@@ -25,18 +26,6 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th, td { padding: 3pt 0; border-bottom: 1pt solid ${outline}; font-weight: normal; text-align: right; }
 th:first-child { text-align: left; }
 footer { margin-top: 14pt; }`;
-
-const HTML_ENTITIES = {
-  '&': '&amp;',
-  '<': '&lt;',
-  '>': '&gt;',
-  '"': '&quot;',
-  "'": '&#39;',
-};
-
-function escapeHtml(text) {
-  return text.replace(/[&<>"']/g, character => HTML_ENTITIES[character]);
-}
 
 function renderEach(items, renderItem) {
   return items.map(renderItem).join('');

@@ -31,6 +31,17 @@ test('90 days include a dose that 30 days do not', async () => {
   expect(screen.getByLabelText('Taken: 1')).toBeOnTheScreen();
 });
 
+test('doses of a deleted medication are listed as "removed med"', async () => {
+  const { doseLogs } = buildMedicationData({}, [{ date: '2027-02-20' }]);
+
+  await openSummary({ doseLogs });
+
+  expect(
+    screen.getByRole('heading', { name: 'removed med' }),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('10 mg · Last logged Feb 20')).toBeOnTheScreen();
+});
+
 test('without data there is nothing to share', async () => {
   await openSummary();
 

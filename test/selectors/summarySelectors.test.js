@@ -37,7 +37,7 @@ test('dosage changes and pauses are listed with their dates', () => {
     { lastDate: '2027-01-31', dosage: '5 mg' },
     { lastDate: '2027-02-09', dosage: '10 mg' },
     { lastDate: '2027-02-14', dosage: '10 mg', active: false },
-  ];
+  ].map(schedule => ({ ...schedule, times: ['08:00'] }));
 
   expect(getMedicationSummary({ scheduleHistory }).details).toEqual([
     {
@@ -49,6 +49,27 @@ test('dosage changes and pauses are listed with their dates', () => {
       ],
     },
   ]);
+});
+
+test('an added daily dose is listed with its date', () => {
+  const { details } = getMedicationSummary({
+    times: ['08:00', '13:00'],
+    scheduleHistory: [
+      { lastDate: '2027-02-14', dosage: '10 mg', times: ['08:00'] },
+    ],
+  });
+
+  expect(details[0].lines).toEqual([
+    'Feb 15: Changed from 1 dose a day to 2 doses a day',
+  ]);
+});
+
+test('a moved time is not listed as a change', () => {
+  const scheduleHistory = [
+    { lastDate: '2027-02-14', dosage: '10 mg', times: ['07:30'] },
+  ];
+
+  expect(getMedicationSummary({ scheduleHistory }).details).toEqual([]);
 });
 
 test('the usual time is the median, also across midnight', () => {
@@ -91,6 +112,43 @@ test('as-needed use counts doses and days', () => {
 
 test('a medication that was paused for the whole period is left out', () => {
   expect(getMedicationSummary({ active: false })).toBeUndefined();
+});
+
+describe('a deleted medication', () => {
+  function listDeletedSummaries(logs) {
+    const { doseLogs } = buildMedicationData({}, logs);
+    return getSummary({ doseLogs }).medicationSummaries;
+  }
+
+  test('keeps its taken and skipped counts', () => {
+    const [{ doseCounts }] = listDeletedSummaries([
+      { date: '2027-02-10' },
+      { date: '2027-02-11' },
+      { date: '2027-02-12', status: 'skipped' },
+    ]);
+
+    expect(doseCounts).toEqual([
+      { label: 'Taken', count: 2 },
+      { label: 'Skipped', count: 1 },
+    ]);
+  });
+
+  test('lists its dosage changes from its logs', () => {
+    const [{ details }] = listDeletedSummaries([
+      { date: '2027-02-12', dosage: '10 mg' },
+      { date: '2027-02-10', dosage: '5 mg' },
+      { date: '2027-02-11', dosage: '5 mg' },
+    ]);
+
+    expect(details).toContainEqual({
+      label: 'Changes',
+      lines: ['Feb 12: Changed from 5 mg to 10 mg'],
+    });
+  });
+
+  test('is left out without a log in the period', () => {
+    expect(listDeletedSummaries([{ date: '2027-01-31' }])).toEqual([]);
+  });
 });
 
 test('a week has the mean mood, the mean sleep and the total focus', () => {

@@ -28,7 +28,7 @@ const MedicationSummaryCard = ({
             accessible
             role="group"
             aria-label={`${label}: ${count}`}
-            className="min-w-[30%] grow rounded-field bg-teal-tint px-3 py-2"
+            className="min-w-[26%] grow rounded-field bg-teal-tint px-3 py-2"
           >
             <AppText variant="subtitle">{count}</AppText>
             <Caption color="teal">{label}</Caption>
@@ -39,8 +39,8 @@ const MedicationSummaryCard = ({
     {details.map(({ label, lines }) => (
       <View key={label} className="gap-0.5">
         <Caption variant="captionBold">{label}</Caption>
-        {lines.map(line => (
-          <AppText key={line} variant="secondary">
+        {lines.map((line, index) => (
+          <AppText key={index} variant="secondary">
             {line}
           </AppText>
         ))}
