@@ -2,12 +2,18 @@ import {
   estimateRunOutDate,
   getRemainingAmount,
 } from '../domain/medicationSupply';
+import { groupBy } from '../utils/arrays';
 import {
   addDays,
   countDaysBetween,
   getCalendarDate,
   getMonthKey,
 } from '../utils/dateKeys';
+import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+
+const groupLogsByMedicationId = memoizeByIdentity(logs =>
+  groupBy(logs, log => log.medicationId),
+);
 
 /** Returns the logs that can affect the supply. Months after it reached 0 are not read. */
 export function selectSupplyLogs({ doseLogs }, { id, inventory }) {
@@ -15,12 +21,14 @@ export function selectSupplyLogs({ doseLogs }, { id, inventory }) {
     addDays(getCalendarDate(inventory.countedAt), -1),
   );
   const months = doseLogs.getPartitionKeys().filter(key => key >= firstMonth);
-  let logs = [];
+  const logs = [];
+  let { count } = inventory;
   for (const month of months) {
-    logs = logs.concat(
-      doseLogs.getPartition(month).filter(log => log.medicationId === id),
-    );
-    if (getRemainingAmount(inventory, logs) === 0) {
+    const monthLogs =
+      groupLogsByMedicationId(doseLogs.getPartition(month)).get(id) ?? [];
+    logs.push(...monthLogs);
+    count = getRemainingAmount({ ...inventory, count }, monthLogs);
+    if (count === 0) {
       break;
     }
   }
