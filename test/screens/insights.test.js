@@ -34,6 +34,21 @@ function buildEqualDays(dayCount) {
   };
 }
 
+function buildOneComparisonRecords() {
+  return {
+    sleepLogs: buildEqualDays(3).sleepLogs,
+    moodEntries: buildEqualDays(4).moodEntries,
+  };
+}
+
+function buildFourComparisonRecords() {
+  return {
+    ...buildEqualDays(3),
+    focusSessions: buildEqualDays(4).focusSessions,
+    moodEntries: buildEqualDays(5).moodEntries,
+  };
+}
+
 function listNonFiniteProps() {
   return screen.UNSAFE_root.findAll(() => true)
     .flatMap(element => Object.values(element.props))
@@ -104,11 +119,7 @@ test.each([
 );
 
 test('comparisons after the third are behind "Show more"', async () => {
-  await openInsights({
-    ...buildEqualDays(3),
-    focusSessions: buildEqualDays(4).focusSessions,
-    moodEntries: buildEqualDays(5).moodEntries,
-  });
+  await openInsights(buildFourComparisonRecords());
   expect(screen.getAllByText(/^Days with /)).toHaveLength(3);
 
   await pressButton('Show more');
@@ -116,14 +127,46 @@ test('comparisons after the third are behind "Show more"', async () => {
   expect(screen.getAllByText(/^Days with /)).toHaveLength(4);
 });
 
-test('a comparison shows its day counts and claims no cause', async () => {
-  await openInsights({
-    sleepLogs: buildEqualDays(3).sleepLogs,
-    moodEntries: buildEqualDays(4).moodEntries,
-  });
+test('the first comparison precedes the charts and the others follow them', async () => {
+  await openInsights(buildFourComparisonRecords());
+
+  const texts = screen
+    .getAllByText(/^(Days with |Hours slept$|More patterns$)/)
+    .map(element => element.props.children.split(' avg ')[0]);
+
+  expect(texts).toEqual([
+    'Days with 7h+ sleep: mood',
+    'Hours slept',
+    'More patterns',
+    'Days with 7h+ sleep: focus',
+    'Days with a focus session: mood',
+  ]);
+});
+
+test('a single comparison has no "More patterns" section', async () => {
+  await openInsights(buildOneComparisonRecords());
+
+  expect(screen.queryByText('More patterns')).toBeNull();
+});
+
+test('a comparison shows its day counts', async () => {
+  await openInsights(buildOneComparisonRecords());
 
   expect(screen.getByText('7h+ · 3 days')).toBeOnTheScreen();
   expect(screen.getByText('All · 4 days')).toBeOnTheScreen();
+});
+
+test('a comparison pairs each label with its value for screen readers', async () => {
+  await openInsights(buildOneComparisonRecords());
+
+  expect(
+    screen.getByLabelText('7h+ · 3 days: 4.0. All · 4 days: 4.0'),
+  ).toBeOnTheScreen();
+});
+
+test('one line says that the comparisons claim no cause', async () => {
+  await openInsights(buildFourComparisonRecords());
+
   expect(screen.getByText('These are patterns, not causes.')).toBeOnTheScreen();
 });
 

@@ -4,6 +4,8 @@ import BarSeries from './BarSeries';
 import { createTicks } from './chartGeometry';
 import LineSeries from './LineSeries';
 
+const MIN_SLEEP_AXIS_MINUTES = 8 * 60;
+
 function formatPercentage(percentage) {
   return `${percentage}%`;
 }
@@ -30,7 +32,7 @@ export const SLEEP_CHART = {
   name: 'Sleep',
   tone: 'indigo',
   Series: BarSeries,
-  getTicks: minutes => createTicks(minutes, 60),
+  getTicks: minutes => createTicks([...minutes, MIN_SLEEP_AXIS_MINUTES], 60),
   formatTick: minutes => (minutes === 0 ? '0' : `${minutes / 60}h`),
   formatValue: formatDuration,
 };

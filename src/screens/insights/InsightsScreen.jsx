@@ -11,10 +11,11 @@ import { ROUTES } from '../../constants/routes';
 import { useToday } from '../../hooks/useClock';
 import { useSelector } from '../../hooks/useSelector';
 import { selectInsights } from '../../selectors/insightSelectors';
-import { formatDateRange } from '../../utils/dateRangeFormat';
-import ComparisonList from './components/ComparisonList';
+import { formatDateRange } from '../../utils/dateFormat';
+import FirstComparison from './components/FirstComparison';
 import MetricChartCard from './components/MetricChartCard';
 import MetricTile from './components/MetricTile';
+import MoreComparisonsSection from './components/MoreComparisonsSection';
 import PeriodControl from './components/PeriodControl';
 import { METRIC_DEFINITIONS } from './metricDefinitions';
 
@@ -66,7 +67,7 @@ const InsightsScreen = () => {
                 />
               ))}
             </View>
-            <ComparisonList comparisons={comparisons} metrics={metrics} />
+            <FirstComparison comparison={comparisons[0]} metrics={metrics} />
           </>
         ) : (
           <EmptyState
@@ -86,6 +87,7 @@ const InsightsScreen = () => {
             includesToday={includesToday}
           />
         ))}
+        <MoreComparisonsSection comparisons={comparisons.slice(1)} />
       </PageScrollView>
     </Page>
   );

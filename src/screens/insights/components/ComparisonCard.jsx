@@ -3,14 +3,14 @@ import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
 import { formatCount, joinDetails } from '../../../utils/textFormat';
 
-/** Joins each number to its unit with a no-break space. */
-function bindUnits(text) {
-  return text.replace(/(\d) (h|min)\b/g, '$1\u00a0$2');
+/** Keeps each number of `sentence` on one line with its unit and with a preceding "vs". */
+function insertNoBreakSpaces(sentence) {
+  return sentence.replace(/ (h|min)\b/g, '\u00a0$1').replace('vs ', 'vs\u00a0');
 }
 
 const ComparisonCard = ({ comparison: { sentence, groups, scale } }) => (
   <Card tone="violet" className="gap-2.5 p-4">
-    <AppText variant="bodyBold">{bindUnits(sentence)}</AppText>
+    <AppText variant="bodyBold">{insertNoBreakSpaces(sentence)}</AppText>
     <BarList
       rows={groups.map(({ label, dayCount, mean, text }, index) => ({
         label: joinDetails(label, formatCount(dayCount, 'day')),
