@@ -34,6 +34,11 @@ module.exports = [
     ],
   },
   {
+    name: 'sleep-history',
+    scenarios: ['sample'],
+    steps: [...OPEN_SLEEP, ['button', /^Sunday · /], ['button', 'Back']],
+  },
+  {
     name: 'sleep-editor',
     scenarios: ['sample'],
     steps: [...OPEN_SLEEP, ['button', /^Tuesday · /]],

@@ -1,3 +1,4 @@
+import { NIGHT_END_TIME } from '../constants/medications';
 import { calculateDailyMean } from '../domain/dailyValues';
 import {
   calculateMeanTime,
@@ -6,7 +7,7 @@ import {
 } from '../domain/sleepTimes';
 import { sortByDescending } from '../utils/arrays';
 import { formatDuration, formatShortDate } from '../utils/dateFormat';
-import { listDatesEndingOn } from '../utils/dateKeys';
+import { addDays, getLocalTime, listDatesEndingOn } from '../utils/dateKeys';
 import { calculateMean } from '../utils/statistics';
 import {
   readDateRange,
@@ -27,10 +28,26 @@ export function selectSleepLog({ sleepLogs }, date) {
   return readDateRange(sleepLogs, date, date)[0];
 }
 
+/** Returns the wake date of the latest night that is over: yesterday until `NIGHT_END_TIME`. */
+export function selectLatestWakeDate({ clock }) {
+  const calendarDate = clock.getValue('calendarDate');
+  return getLocalTime(clock.getValue('nowMs')) < NIGHT_END_TIME
+    ? addDays(calendarDate, -1)
+    : calendarDate;
+}
+
+/** Skips yesterday once it has a log, so that a save before `NIGHT_END_TIME` cannot replace it. */
+function selectDefaultWakeDate(stores) {
+  const latestWakeDate = selectLatestWakeDate(stores);
+  return selectSleepLog(stores, latestWakeDate)
+    ? stores.clock.getValue('calendarDate')
+    : latestWakeDate;
+}
+
 /** Returns form values for the wake `date`: its own log's, or else those of the latest log. */
 export function selectSleepFormValues(
   stores,
-  date = stores.clock.getValue('calendarDate'),
+  date = selectDefaultWakeDate(stores),
 ) {
   const log = selectSleepLog(stores, date) ?? selectLatestSleepLog(stores);
   return { ...(log ? getSleepFormValues(log) : DEFAULT_FORM_VALUES), date };

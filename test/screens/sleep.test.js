@@ -95,8 +95,46 @@ test('equal times are refused', async () => {
   expect(stores.sleepLogs.getAll()).toEqual([]);
 });
 
+test.each([
+  { time: '00:20', loggedDates: [], expected: 'Mar 1' },
+  { time: '03:59', loggedDates: [], expected: 'Mar 1' },
+  { time: '04:00', loggedDates: [], expected: 'Mar 2' },
+  { time: '03:59', loggedDates: ['2027-03-01'], expected: 'Mar 2' },
+])(
+  'at $time on 2 March with logs on $loggedDates, the form opens on $expected',
+  async ({ time, loggedDates, expected }) => {
+    setNow(`2027-03-02T${time}`);
+
+    await openSleepScreen(...loggedDates);
+
+    expect(
+      screen.getByLabelText(`Day you woke up, ${expected}`),
+    ).toBeOnTheScreen();
+  },
+);
+
+test('the times chosen for an unlogged night survive midnight', async () => {
+  setNow('2027-03-02T23:59');
+  await openSleepScreen();
+  await pickTime(/^Bed time,/, '22:15');
+
+  await resumeAppAt('2027-03-03T00:00');
+
+  expect(screen.getByLabelText('Bed time, 10:15 PM')).toBeOnTheScreen();
+});
+
+test('the form leaves a saved earlier night the next morning', async () => {
+  await openSleepScreen();
+  await pickWakeDate('Monday, March 1');
+  await pressButton('Save');
+
+  await resumeAppAt('2027-03-03T08:00');
+
+  expect(screen.getByLabelText('Day you woke up, Mar 3')).toBeOnTheScreen();
+});
+
 test('a future wake time is pointed out', async () => {
-  setNow('2027-03-02T00:30');
+  setNow('2027-03-02T06:30');
 
   await openSleepScreen();
 

@@ -26,11 +26,7 @@ const SleepEditorScreen = ({ route }) => {
   });
   const logId = form.values.id;
 
-  const handleDelete = () => {
-    if (removeLog(logId)) {
-      form.closeForm();
-    }
-  };
+  const handleDelete = () => form.closeFormOnSuccess(removeLog(logId));
 
   return (
     <EditorLayout form={form} title="Edit night">

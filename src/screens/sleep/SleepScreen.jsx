@@ -1,41 +1,27 @@
 import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
-import { useState } from 'react';
 import EmptyState from '../../components/common/EmptyState';
 import DetailLayout from '../../components/layout/DetailLayout';
 import GroupedList from '../../components/layout/GroupedList';
-import { useCalendarDate } from '../../hooks/useClock';
 import { usePagedSelector } from '../../hooks/usePagedSelector';
 import { useSelector } from '../../hooks/useSelector';
 import {
-  selectSleepFormValues,
+  selectLatestWakeDate,
   selectSleepPage,
 } from '../../selectors/sleepSelectors';
-import NightForm from './components/NightForm';
+import NightSection from './components/NightSection';
 import SleepLogRow from './components/SleepLogRow';
 import SleepTrendCard from './components/SleepTrendCard';
 
 const SleepScreen = () => {
   const page = usePagedSelector(selectSleepPage);
-  const calendarDate = useCalendarDate();
-  const [earlierDate, setEarlierDate] = useState(null);
-  const formValues = useSelector(
-    selectSleepFormValues,
-    earlierDate ?? calendarDate,
-  );
-
-  const handleSaved = date => setEarlierDate(date < calendarDate ? date : null);
+  const latestWakeDate = useSelector(selectLatestWakeDate);
 
   return (
     <DetailLayout title="Sleep">
       <GroupedList
         header={
           <>
-            <NightForm
-              // The form starts over on a new date, and when its log is edited elsewhere.
-              key={JSON.stringify(formValues)}
-              initialValues={formValues}
-              onSaved={handleSaved}
-            />
+            <NightSection key={latestWakeDate} />
             {page.records.length > 0 && <SleepTrendCard />}
           </>
         }
