@@ -3,7 +3,7 @@ const OPEN_MOOD = [
   ['button', /^Mood,/],
 ];
 const CHECK_IN = [...OPEN_MOOD, ['radio', 'Good']];
-const OPEN_NEW_ENTRY = [...OPEN_MOOD, ['button', 'Add an earlier check-in']];
+const OPEN_NEW_ENTRY = [...OPEN_MOOD, ['button', 'New check-in']];
 
 module.exports = [
   {
@@ -26,6 +26,11 @@ module.exports = [
     name: 'mood-30-days',
     scenarios: ['sample'],
     steps: [...OPEN_MOOD, ['radio', '30 days'], ['img', /^Mood chart/]],
+  },
+  {
+    name: 'mood-history',
+    scenarios: ['sample', 'longText'],
+    steps: [...OPEN_MOOD, ['button', /^\w+, Sunday,/], ['button', 'Back']],
   },
   {
     name: 'mood-editor',

@@ -194,6 +194,16 @@ describe('history', () => {
     expect(screen.getByText('No check-ins')).toBeOnTheScreen();
   });
 
+  test('a row gives screen readers only an excerpt of a long note', async () => {
+    await openMoodScreen({
+      moodEntries: [buildMoodEntry({ note: 'a'.repeat(50_000) })],
+    });
+
+    expect(
+      screen.getByRole('button', { name: /\sa{240}…$/ }),
+    ).toBeOnTheScreen();
+  });
+
   test('older months load at the end of the list', async () => {
     await openMoodScreen({
       moodEntries: listDatesEndingOn('2027-03-02', 31).map(date =>

@@ -19,7 +19,7 @@ async function openEntry(overrides) {
 async function openNewEntry() {
   const runtime = await renderApp();
   await pressButton('Mood history');
-  await pressButton('Add an earlier check-in');
+  await pressButton('New check-in');
   return runtime;
 }
 

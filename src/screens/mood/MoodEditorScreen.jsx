@@ -40,11 +40,8 @@ const MoodEditorScreen = ({ route }) => {
   const { error: scoreError, ...scoreField } = getFieldProps('score');
   const isExisting = values.id === entryId;
 
-  const handleDelete = () => {
-    if (removeEntry(initialValues)) {
-      form.closeForm();
-    }
-  };
+  const handleDelete = () =>
+    form.closeFormOnSuccess(removeEntry(initialValues));
 
   return (
     <EditorLayout

@@ -18,8 +18,8 @@ const MoodScreen = () => {
     <DetailLayout
       title="Mood"
       headerAction={{
-        label: 'Add',
-        accessibleName: 'Add an earlier check-in',
+        label: 'New',
+        accessibleName: 'New check-in',
         onPress: () => navigation.navigate(ROUTES.moodEditor),
       }}
     >

@@ -6,6 +6,7 @@ import Card from '../../../components/common/Card';
 import MoodScale from '../../../components/fields/MoodScale';
 import TextField from '../../../components/fields/TextField';
 import { MOOD_LABELS } from '../../../constants/moodScores';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useToday } from '../../../hooks/useClock';
 import { useLocale } from '../../../hooks/useLocale';
 import { joinDetails } from '../../../utils/textFormat';
@@ -13,10 +14,15 @@ import { formatCheckInTime } from '../moodText';
 import { useOpenCheckIn } from '../useOpenCheckIn';
 import EmotionsField from './EmotionsField';
 
+const SAVED_MESSAGE = 'Saved. Add more if you like.';
+
 const CheckInCard = () => {
   const today = useToday();
   const locale = useLocale();
   const { entry, isRecent, ...checkIn } = useOpenCheckIn();
+  const isJustSaved = isRecent && !checkIn.noteField.error;
+
+  useAnnouncement(isJustSaved && SAVED_MESSAGE);
 
   return (
     <Card className="px-4 pb-2 pt-4">
@@ -30,9 +36,9 @@ const CheckInCard = () => {
       {entry && (
         <View key={entry.id} className="gap-3 pb-2">
           <View className="-mb-2 flex-row items-center gap-3">
-            <Caption role="status" className="flex-1">
-              {isRecent && !checkIn.noteField.error
-                ? 'Saved. Add more if you like.'
+            <Caption className="flex-1">
+              {isJustSaved
+                ? SAVED_MESSAGE
                 : joinDetails(
                     MOOD_LABELS[entry.score],
                     formatCheckInTime(entry, today, locale),

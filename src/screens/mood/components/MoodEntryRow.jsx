@@ -5,7 +5,7 @@ import { MOOD_LABELS } from '../../../constants/moodScores';
 import { ROUTES } from '../../../constants/routes';
 import { useToday } from '../../../hooks/useClock';
 import { useLocale } from '../../../hooks/useLocale';
-import { joinDetails } from '../../../utils/textFormat';
+import { getExcerpt, joinDetails } from '../../../utils/textFormat';
 import { formatCheckInTime } from '../moodText';
 
 const MoodEntryRow = ({ record: entry }) => {
@@ -18,7 +18,7 @@ const MoodEntryRow = ({ record: entry }) => {
   return (
     <ListRow
       title={MOOD_LABELS[entry.score]}
-      subtitle={`${details}\n${entry.note}`.trim()}
+      subtitle={`${details}\n${getExcerpt(entry.note)}`.trim()}
       leading={<MoodFace score={entry.score} size={40} />}
       onPress={() =>
         navigation.navigate(ROUTES.moodEditor, { entryId: entry.id })
