@@ -88,8 +88,8 @@ export const SCALABLE_TEXT_SIZES = {
 
 /** `[fontSize, lineHeight]` of text inside shapes that cannot grow. */
 export const FIXED_TEXT_SIZES = {
-  timer: [72, 80],
-  display: [56, 64],
+  timer: [72, 94],
+  display: [56, 73],
   navigation: [18, 24],
   figure: [16, 22],
   cell: [13, 18],
