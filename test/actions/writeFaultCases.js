@@ -1,5 +1,5 @@
-// A case is `[action, getParameters(records, stores), prepare(runtime)]`, over the sample
-// scenario. `getParameters` and `prepare` are optional.
+// A case is `[action, getParameters(records, stores), prepareRuntime(runtime)]`, over the sample
+// scenario. `getParameters` and `prepareRuntime` are optional.
 import * as absence from '../../src/actions/absenceActions';
 import * as brainDump from '../../src/actions/brainDumpActions';
 import * as doses from '../../src/actions/doseActions';
@@ -9,6 +9,7 @@ import * as habits from '../../src/actions/habitActions';
 import * as journal from '../../src/actions/journalActions';
 import * as medications from '../../src/actions/medicationActions';
 import * as moods from '../../src/actions/moodActions';
+import { answerNotification } from '../../src/actions/notifications/reminderActions';
 import * as routines from '../../src/actions/routineActions';
 import * as settings from '../../src/actions/settingsActions';
 import * as sleep from '../../src/actions/sleepActions';
@@ -17,6 +18,7 @@ import { selectMedicationFormValues } from '../../src/selectors/medicationFormSe
 import { buildFocusSession } from '../support/builders';
 
 const TODAY = '2027-03-02';
+const DRAFT_ID = 'journal-new';
 
 function recordAbsence({ stores }) {
   stores.settings.saveValues({
@@ -35,6 +37,30 @@ function saveExpiredSession({ stores }) {
   stores.focusSessions.saveRecord(
     buildFocusSession({ state: 'running', endedAt: null }),
   );
+}
+
+/** The sample has no `inventory.reminderDate`, which every save computes. */
+function resaveMedication(runtime) {
+  const { medication } = findSampleRecords(runtime.stores);
+  medications.saveMedication(
+    runtime,
+    selectMedicationFormValues(runtime.stores, medication.id),
+  );
+}
+
+function saveJournalDraft({ stores }) {
+  stores.drafts.updateDraft(DRAFT_ID, { body: 'Half a thought' });
+  stores.drafts.flushDrafts();
+}
+
+function buildTaskPress(task, actionId) {
+  const notification = {
+    sourceType: 'task',
+    sourceIds: [task.id],
+    occurrenceKey: TODAY,
+    date: TODAY,
+  };
+  return { notification, actionId, pressedMs: Date.now() };
 }
 
 export function findSampleRecords(stores) {
@@ -117,15 +143,29 @@ export const WRITE_FAULT_CASES = [
         status: 'taken',
       },
     ],
+    resaveMedication,
   ],
   [doses.logAsNeededDose, ({ asNeededMedication }) => [asNeededMedication]],
   [doses.correctDoseLog, ({ doseLog }) => [doseLog, { status: 'skipped' }]],
-  [doses.clearDoseLog, ({ doseLog }) => [doseLog]],
+  [doses.clearDoseLog, ({ doseLog }) => [doseLog], resaveMedication],
   [moods.logMood, () => [3]],
   [moods.saveMoodEntry, ({ mood }) => [{ ...mood, date: TODAY }]],
   [moods.deleteMoodEntry, ({ mood }) => [mood]],
   [journal.saveJournalEntry, ({ entry }) => [{ ...entry, body: 'Edited' }]],
-  [journal.deleteJournalEntry, ({ entry }) => [entry, 'journal-new']],
+  [
+    journal.deleteJournalEntry,
+    ({ entry }) => [entry, DRAFT_ID],
+    saveJournalDraft,
+  ],
+  [journal.discardJournalDraft, () => [DRAFT_ID], saveJournalDraft],
+  [
+    answerNotification,
+    ({ repeatingTask }) => [buildTaskPress(repeatingTask, 'done')],
+  ],
+  [
+    answerNotification,
+    ({ repeatingTask }) => [buildTaskPress(repeatingTask, 'snooze')],
+  ],
   [
     sleep.saveSleepLog,
     ({ sleepLog }) => [
@@ -134,3 +174,28 @@ export const WRITE_FAULT_CASES = [
   ],
   [sleep.deleteSleepLog, ({ sleepLog }) => [sleepLog.id]],
 ];
+
+const UNDOABLE_ACTIONS = [
+  absence.dismissAbsence,
+  absence.resolveAbsence,
+  tasks.completeTask,
+  tasks.reopenTask,
+  tasks.deleteTask,
+  tasks.reschedulePastDueTasks,
+  brainDump.convertThoughtToTask,
+  brainDump.convertThoughtToJournalEntry,
+  brainDump.archiveThought,
+  brainDump.restoreThought,
+  brainDump.deleteThought,
+  focus.deleteFocusSession,
+  doses.logDose,
+  doses.logAsNeededDose,
+  doses.clearDoseLog,
+  moods.deleteMoodEntry,
+  journal.deleteJournalEntry,
+  sleep.deleteSleepLog,
+];
+
+export const UNDO_FAULT_CASES = WRITE_FAULT_CASES.filter(([action]) =>
+  UNDOABLE_ACTIONS.includes(action),
+);

@@ -1,12 +1,16 @@
 import { createRandom } from '../../dev/scenarios/createRandom';
 import { createScenarioStorage } from '../../dev/scenarios/createScenarioStorage';
 import { createRuntime } from '../../src/createRuntime';
-import { BACKUP_COLLECTION_NAMES } from '../../src/domain/backup/backupFormat';
-import { StorageWriteError } from '../../src/stores/StorageWriteError';
+import { COLLECTION_DEFINITIONS } from '../../src/stores/collectionDefinitions';
+import { sortBy } from '../../src/utils/arrays';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createFakeStorage } from '../fakes/createFakeStorage';
-import { restartRuntime } from '../support/runtime';
-import { findSampleRecords, WRITE_FAULT_CASES } from './writeFaultCases';
+import { attemptWrite, restartRuntime } from '../support/runtime';
+import {
+  findSampleRecords,
+  UNDO_FAULT_CASES,
+  WRITE_FAULT_CASES,
+} from './writeFaultCases';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -20,56 +24,90 @@ function readStoredData(runtime) {
   const { stores } = restartRuntime(runtime);
   return [
     stores.settings.getState(),
-    ...BACKUP_COLLECTION_NAMES.map(name => stores[name].getAll()),
+    stores.drafts.listDraftIds().map(stores.drafts.getDraft),
+    ...Object.keys(COLLECTION_DEFINITIONS).map(name =>
+      sortBy(stores[name].getAll(), record => record.id),
+    ),
   ];
 }
 
-/** Returns whether the action reported success. Every call generates the same ids. */
-function attemptAction(runtime, action, getParameters) {
+/** Every call generates the same ids. */
+function runAction(runtime, [action, getParameters]) {
   const random = createRandom(1);
   jest
     .spyOn(Math, 'random')
     .mockImplementation(() => random.nextInteger(0, 15) / 16);
   const records = findSampleRecords(runtime.stores);
-  try {
-    action(runtime, ...(getParameters?.(records, runtime.stores) ?? []));
-    return true;
-  } catch (error) {
-    if (error instanceof StorageWriteError) {
-      return false;
-    }
-    throw error;
-  }
+  return action(runtime, ...(getParameters?.(records, runtime.stores) ?? []));
 }
 
-function createInitialValues(prepare) {
+function createInitialValues([, , prepareRuntime]) {
   const storage = createScenarioStorage('sample');
-  prepare?.(createRuntime(createFakeServices({ storage })));
+  prepareRuntime?.(createRuntime(createFakeServices({ storage })));
   return storage.dumpValues();
 }
 
-test.each(WRITE_FAULT_CASES.map(testCase => [testCase[0].name, testCase]))(
+/** Calls `writeRecords` and returns the index of each storage write that it made. */
+function listWriteIndexes({ services }, writeRecords) {
+  const shouldFailWrite = jest.fn(() => false);
+  services.storage.failWrites(shouldFailWrite);
+  writeRecords();
+  return shouldFailWrite.mock.calls.map(([writeIndex]) => writeIndex);
+}
+
+function addActionName(testCase) {
+  return [testCase[0].name, testCase];
+}
+
+test.each(WRITE_FAULT_CASES.map(addActionName))(
   '%s applies exactly once when any of its writes fails',
-  (_, [action, getParameters, prepare]) => {
-    const initialValues = createInitialValues(prepare);
+  (_, testCase) => {
+    const initialValues = createInitialValues(testCase);
     const reference = launchWithValues(initialValues);
     const initialData = readStoredData(reference);
-    const countWrite = jest.fn();
-    reference.services.storage.failWrites(countWrite);
-    attemptAction(reference, action, getParameters);
+    const writeIndexes = listWriteIndexes(reference, () =>
+      runAction(reference, testCase),
+    );
     const expectedData = readStoredData(reference);
     expect(expectedData).not.toEqual(initialData);
 
-    for (const [failingIndex] of countWrite.mock.calls) {
+    for (const failingIndex of writeIndexes) {
       const runtime = launchWithValues(initialValues);
       runtime.services.storage.failWrites(index => index === failingIndex);
 
-      if (!attemptAction(runtime, action, getParameters)) {
+      if (!attemptWrite(() => runAction(runtime, testCase))) {
         expect(readStoredData(runtime)).toEqual(initialData);
-        attemptAction(restartRuntime(runtime), action, getParameters);
+        runAction(restartRuntime(runtime), testCase);
       }
 
       expect(readStoredData(runtime)).toEqual(expectedData);
+    }
+  },
+);
+
+test.each(UNDO_FAULT_CASES.map(addActionName))(
+  'undoing %s restores the data when any write fails once',
+  (_, testCase) => {
+    const initialValues = createInitialValues(testCase);
+    const reference = launchWithValues(initialValues);
+    const initialData = readStoredData(reference);
+    const writeIndexes = listWriteIndexes(
+      reference,
+      runAction(reference, testCase).undo,
+    );
+    expect(writeIndexes).not.toEqual([]);
+
+    for (const failingIndex of writeIndexes) {
+      const runtime = launchWithValues(initialValues);
+      const { undo } = runAction(runtime, testCase);
+      runtime.services.storage.failWrites(index => index === failingIndex);
+
+      if (!attemptWrite(undo)) {
+        undo();
+      }
+      runtime.stores.drafts.flushDrafts();
+
+      expect(readStoredData(runtime)).toEqual(initialData);
     }
   },
 );

@@ -1,8 +1,11 @@
 import fc from 'fast-check';
-import { StorageWriteError } from '../../src/stores/StorageWriteError';
 import { sortBy } from '../../src/utils/arrays';
 import { buildTask } from '../support/builders';
-import { createTestRuntime, restartRuntime } from '../support/runtime';
+import {
+  attemptWrite,
+  createTestRuntime,
+  restartRuntime,
+} from '../support/runtime';
 
 // Each value selects another partition, and null removes the task.
 const fieldsArbitrary = fc.constantFrom(
@@ -21,26 +24,17 @@ const stepArbitrary = fc.record({
   isRestartedFirst: fc.boolean(),
 });
 
-/** Returns whether the transaction reported success. */
 function commitChanges({ stores: { tasks }, runTransaction }, changes) {
-  try {
-    runTransaction(() => {
-      for (const { id, fields } of changes) {
-        const storedTask = tasks.findById(id);
-        if (fields) {
-          tasks.saveRecord(buildTask({ id, ...fields }));
-        } else if (storedTask) {
-          tasks.removeRecord(storedTask);
-        }
+  runTransaction(() => {
+    for (const { id, fields } of changes) {
+      const storedTask = tasks.findById(id);
+      if (fields) {
+        tasks.saveRecord(buildTask({ id, ...fields }));
+      } else if (storedTask) {
+        tasks.removeRecord(storedTask);
       }
-    });
-    return true;
-  } catch (error) {
-    if (error instanceof StorageWriteError) {
-      return false;
     }
-    throw error;
-  }
+  });
 }
 
 function applyChange(tasks, { id, fields }) {
@@ -64,7 +58,7 @@ test('across failing writes and restarts, the store holds exactly the successful
       if (isRestartedFirst) {
         runtime = restartRuntime(runtime);
       }
-      if (commitChanges(runtime, changes)) {
+      if (attemptWrite(() => commitChanges(runtime, changes))) {
         expectedTasks = changes.reduce(applyChange, expectedTasks);
       }
 

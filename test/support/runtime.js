@@ -1,6 +1,7 @@
 import { createRuntime } from '../../src/createRuntime';
 import { COLLECTION_DEFINITIONS } from '../../src/stores/collectionDefinitions';
 import { createStores } from '../../src/stores/createStores';
+import { StorageWriteError } from '../../src/stores/StorageWriteError';
 import { createFakeServices } from '../fakes/createFakeServices';
 
 /**
@@ -38,4 +39,17 @@ export function restartRuntime(runtime) {
   jest.clearAllTimers();
   jest.setSystemTime(nowMs);
   return createRuntime(runtime.services);
+}
+
+/** Returns whether `writeRecords` finished without a `StorageWriteError`. */
+export function attemptWrite(writeRecords) {
+  try {
+    writeRecords();
+    return true;
+  } catch (error) {
+    if (error instanceof StorageWriteError) {
+      return false;
+    }
+    throw error;
+  }
 }
