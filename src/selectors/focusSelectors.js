@@ -115,8 +115,6 @@ export function selectSessionTask({ tasks }, { taskId, startedAt }) {
   return tasks.findById(taskId, [OPEN_PARTITION_KEY, ...laterKeys]);
 }
 
-export { selectOpenTask } from './taskSelectors';
-
 /** Returns the open tasks whose title matches `query` as in Search, in list order. */
 export function selectLinkableTasks(stores, query) {
   const terms = parseSearchTerms(query);

@@ -70,7 +70,7 @@ test('after a relaunch, a row on Today returns to a paused timer', async () => {
   await pressButton('Pause');
   await restartApp(runtime, '2027-03-03T08:00');
 
-  await pressButton('Focus timer, Paused · 15 minutes left');
+  await pressButton('Focus timer, Paused yesterday · 15 minutes left');
 
   expect(screen.getByRole('timer')).toHaveTextContent('15:00');
 });

@@ -19,7 +19,7 @@ const TimerClock = ({ timer, isBreak }) => {
       accessible
       role="timer"
       aria-label={`${isBreak ? 'Break' : 'Focus'}, ${formatMinutesLeft(seconds)}`}
-      className="aspect-square w-full max-w-[300px] items-center justify-center"
+      className="aspect-square w-full items-center justify-center"
     >
       <View className="absolute inset-0">
         <TimerRing

@@ -39,7 +39,9 @@ const TimerPanel = ({ session }) => {
 
   return (
     <View className="items-center px-2">
-      <TimerClock timer={timer} isBreak={session.breakTimer !== null} />
+      <View className="w-full max-w-[300px]">
+        <TimerClock timer={timer} isBreak={session.breakTimer !== null} />
+      </View>
       <View className="mt-[16%] flex-row gap-8">
         <TimerButton label="Stop" icon={faStop} onPress={handleStop} />
         <TimerButton isPrimary {...primaryButtonProps} />
