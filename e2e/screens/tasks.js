@@ -37,6 +37,11 @@ module.exports = [
     steps: OPEN_EDITOR,
   },
   {
+    name: 'task-editor-done',
+    scenarios: ['sample'],
+    steps: [OPEN_TASKS, ['radio', 'Done'], ['button', /^Fold the laundry/]],
+  },
+  {
     name: 'task-editor-invalid',
     scenarios: ['empty'],
     steps: [OPEN_TASKS, ['button', 'New task'], ['button', 'Save']],

@@ -13,6 +13,23 @@ module.exports = [
     scenarios: ['empty', 'sample'],
     steps: [['button', 'Good']],
   },
+  {
+    name: 'today-resting',
+    scenarios: ['empty'],
+    steps: [
+      ['radio', 'Low'],
+      ['button', 'Add your first task'],
+      ['textbox', 'Title', 'Sort tax papers'],
+      ['radio', 'High'],
+      ['radio', 'Today'],
+      ['button', 'Save'],
+    ],
+  },
+  {
+    name: 'today-repeating-task-done',
+    scenarios: ['sample'],
+    steps: [['checkbox', 'Take out the recycling']],
+  },
   { name: 'track', scenarios: ['empty', 'sample'], steps: [['tab', 'Track']] },
   { name: 'capture-thought', scenarios: ['sample'], steps: [OPEN_CAPTURE] },
   {

@@ -8,7 +8,7 @@ import {
   selectOpenTasks,
   selectPastDueTasks,
 } from '../selectors/taskSelectors';
-import { getLogicalDate, getTimestamp } from '../utils/dateKeys';
+import { getTimestamp } from '../utils/dateKeys';
 import { createId } from '../utils/ids';
 import {
   insertWithUndo,

@@ -174,3 +174,24 @@ test('a done task offers neither a reminder nor a repeat', async () => {
 
   expect(screen.queryAllByText(/^(Reminder|Repeat)$/)).toHaveLength(0);
 });
+
+test('Mark as done saves the changes and completes the task', async () => {
+  const { stores } = await renderApp({ tasks: [buildTask()] });
+  await pressButton('Call the dentist');
+  await enterText('Notes', 'Edited');
+
+  await pressButton('Mark as done');
+
+  expect(stores.tasks.getAll()).toMatchObject([
+    { notes: 'Edited', status: 'done' },
+  ]);
+});
+
+test('a reminder that has already fired is not pointed out', async () => {
+  const reminderAt = toTimestamp('2027-03-02T09:59');
+  await renderApp({ tasks: [buildTask({ reminderAt })] });
+
+  await pressButton('Call the dentist');
+
+  expect(screen.queryByText(/That time has passed/)).toBeNull();
+});

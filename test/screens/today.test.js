@@ -9,6 +9,7 @@ import { buildHabit, buildTask } from '../support/builders';
 import { setNow } from '../support/clock';
 import {
   listControlNames,
+  openTab,
   pressButton,
   pressCheckbox,
   pressRadio,
@@ -120,6 +121,18 @@ test('the count of due tasks above the energy opens Tasks', async () => {
   await pressButton('1 due task takes more energy');
 
   expect(screen.getByRole('tab', { name: 'Tasks' })).toBeSelected();
+});
+
+test('See all clears the filters that Tasks was left with', async () => {
+  await renderApp({ tasks: [buildTask()] });
+  await openTab('Tasks');
+  await pressRadio('Done');
+  await pressRadio('Low');
+  await openTab('Today');
+
+  await pressButton('See all tasks');
+
+  expect(listControlNames('heading')).toEqual(['Tasks', 'Any time']);
 });
 
 test('a suggested task shows its next step', async () => {

@@ -1,4 +1,6 @@
-import { deleteTask, saveTask } from '../../actions/taskActions';
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { completeTask, deleteTask, saveTask } from '../../actions/taskActions';
+import Button from '../../components/common/Button';
 import DeleteButton from '../../components/common/DeleteButton';
 import ChoiceField from '../../components/fields/ChoiceField';
 import EditorLayout from '../../components/layout/EditorLayout';
@@ -37,6 +39,7 @@ const TaskEditorScreen = ({ route }) => {
   const today = useToday();
   const dayStartHour = useSetting('dayStartHour');
   const startFocus = useStartFocus();
+  const markTaskDone = useAction(completeTask, 'Task done');
   const removeTask = useAction(deleteTask, 'Task deleted');
   const form = useEditorForm({
     schema: taskSchema,
@@ -47,13 +50,19 @@ const TaskEditorScreen = ({ route }) => {
   });
   const { values, initialValues, updateValues, getFieldProps } = form;
   const isExisting = values.id === taskId;
+  const isOpen = values.status === 'open';
+
+  const saveChanges = () => !form.hasUnsavedChanges || form.submitForm();
 
   const handleFocus = () => {
-    if (!form.hasUnsavedChanges || form.submitForm()) {
+    if (saveChanges()) {
       form.closeForm();
       startFocus({ taskId });
     }
   };
+
+  const handleComplete = () =>
+    form.closeFormOnSuccess(saveChanges() && markTaskDone(taskId));
 
   const handleDelete = () => form.closeFormOnSuccess(removeTask(initialValues));
 
@@ -61,15 +70,23 @@ const TaskEditorScreen = ({ route }) => {
     <EditorLayout
       form={form}
       title={isExisting ? 'Edit task' : 'New task'}
-      headerAction={
-        values.status === 'open' && { label: 'Focus', onPress: handleFocus }
-      }
+      headerAction={isOpen && { label: 'Focus', onPress: handleFocus }}
     >
       <TaskTextFields
         titleField={getFieldProps('title')}
         notesField={getFieldProps('notes')}
         autoFocus={!isExisting}
       />
+      {isOpen && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon={faCheck}
+          label="Mark as done"
+          className="-my-1"
+          onPress={handleComplete}
+        />
+      )}
       <ChoiceField
         label="Energy it takes"
         options={ENERGY_OPTIONS}
@@ -87,6 +104,7 @@ const TaskEditorScreen = ({ route }) => {
         <>
           <TaskReminderField
             dueDate={values.dueDate}
+            isEdited={values.reminderAt !== initialValues.reminderAt}
             {...getFieldProps('reminderAt')}
           />
           <RecurrenceField

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import SegmentedControl from '../../components/common/SegmentedControl';
 import ChoiceField from '../../components/fields/ChoiceField';
 import GroupedList from '../../components/layout/GroupedList';
@@ -25,14 +24,22 @@ const STATUS_OPTIONS = [
   { value: 'done', label: 'Done' },
 ];
 
-const TasksScreen = () => {
-  const navigation = useNavigation();
+/** Each new `route.params.filterResetId` returns the filters to all open tasks. */
+const TasksScreen = ({ navigation, route }) => {
+  const filterResetId = route.params?.filterResetId;
   const openSheet = useSheet();
   const searchAction = useSearchAction();
   const [status, setStatus] = useState('open');
   const [energy, setEnergy] = useState(null);
   const doneTodayCount = useSelector(selectDoneTodayCount);
   const page = usePagedSelector(selectTaskPage, status, energy);
+
+  useEffect(() => {
+    if (filterResetId) {
+      setStatus('open');
+      setEnergy(null);
+    }
+  }, [filterResetId]);
 
   const handleAdd = () => navigation.navigate(ROUTES.taskEditor);
 

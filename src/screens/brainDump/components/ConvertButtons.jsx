@@ -16,7 +16,7 @@ const ConvertButtons = ({ item }) => {
   );
 
   return (
-    <View className="flex-row flex-wrap gap-x-2 pb-1.5">
+    <View className="flex-row flex-wrap gap-2 pb-1.5">
       <Button
         variant="secondary"
         size="small"

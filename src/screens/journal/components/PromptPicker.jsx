@@ -8,9 +8,12 @@ import IconButton from '../../../components/common/IconButton';
 import ChoiceField from '../../../components/fields/ChoiceField';
 import { PROMPT_CATEGORIES } from '../../../constants/journalPrompts';
 import { pickRandomPrompt } from '../../../domain/journalPrompts';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 const PromptPicker = ({ onSelect }) => {
   const [prompt, setPrompt] = useState(() => pickRandomPrompt('reflection'));
+
+  useAnnouncement(prompt.text);
 
   const showNextPrompt = category =>
     setPrompt(pickRandomPrompt(category, prompt));
@@ -23,7 +26,7 @@ const PromptPicker = ({ onSelect }) => {
         value={prompt.category}
         onChange={showNextPrompt}
       />
-      <AppText variant="subtitle" aria-live="polite" className="min-h-14 px-1">
+      <AppText variant="subtitle" className="min-h-14 px-1">
         {prompt.text}
       </AppText>
       <View className="flex-row items-center gap-3">

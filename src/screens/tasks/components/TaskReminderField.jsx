@@ -16,7 +16,7 @@ import {
 } from '../../../utils/dateKeys';
 
 /** Edits a one-off reminder: a timestamp, or null for none. */
-const TaskReminderField = ({ value, onChange, error, dueDate }) => {
+const TaskReminderField = ({ value, onChange, error, dueDate, isEdited }) => {
   const nowMs = useNowMs();
   const date = value && getCalendarDate(value);
   const time = value && getLocalTime(value);
@@ -29,7 +29,9 @@ const TaskReminderField = ({ value, onChange, error, dueDate }) => {
     <Field
       error={error}
       hint={
-        hasPassed && 'That time has passed. Pick a later one to be reminded.'
+        isEdited &&
+        hasPassed &&
+        'That time has passed. Pick a later one to be reminded.'
       }
     >
       <RowGroup>

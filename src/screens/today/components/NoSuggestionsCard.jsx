@@ -9,7 +9,7 @@ import { useSelector } from '../../../hooks/useSelector';
 import { selectAreSetupHintsVisible } from '../../../selectors/setupHintSelectors';
 import { selectHasTasks } from '../../../selectors/taskSelectors';
 
-const NoSuggestionsCard = ({ hasExcludedTasks, onOpenTasks }) => {
+const NoSuggestionsCard = () => {
   const navigation = useNavigation();
   const hasTasks = useSelector(selectHasTasks);
   const areHintsVisible = useSelector(selectAreSetupHintsVisible);
@@ -26,20 +26,14 @@ const NoSuggestionsCard = ({ hasExcludedTasks, onOpenTasks }) => {
       />
     );
   }
-  const rowProps = hasExcludedTasks
-    ? {
-        title: 'Resting is fine too',
-        subtitle: 'Your open tasks take more energy. They can wait.',
-        onPress: onOpenTasks,
-      }
-    : {
-        title: 'All clear for today',
-        subtitle: 'Add a task whenever you like',
-        onPress: handleAdd,
-      };
   return (
     <Card>
-      <ListRow leading={<IconDisc icon={faLeaf} />} {...rowProps} />
+      <ListRow
+        leading={<IconDisc icon={faLeaf} />}
+        title="All clear for today"
+        subtitle="Add a task whenever you like"
+        onPress={handleAdd}
+      />
     </Card>
   );
 };

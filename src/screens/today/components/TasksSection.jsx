@@ -1,7 +1,10 @@
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { faLeaf } from '@fortawesome/free-solid-svg-icons/faLeaf';
 import Caption from '../../../components/common/Caption';
 import Control from '../../../components/common/Control';
 import Icon from '../../../components/common/Icon';
+import IconDisc from '../../../components/common/IconDisc';
+import ListRow from '../../../components/common/ListRow';
 import RowGroup from '../../../components/common/RowGroup';
 import Section from '../../../components/common/Section';
 import { TABS } from '../../../constants/routes';
@@ -9,6 +12,7 @@ import { useOpenTab } from '../../../hooks/useOpenTab';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectCurrentEnergy } from '../../../selectors/settingsSelectors';
 import { selectTaskSuggestions } from '../../../selectors/taskSelectors';
+import { createId } from '../../../utils/ids';
 import { formatCount } from '../../../utils/textFormat';
 import NoSuggestionsCard from './NoSuggestionsCard';
 import SuggestedTaskRow from './SuggestedTaskRow';
@@ -21,15 +25,11 @@ const TasksSection = () => {
   );
   const excludedText = `${formatCount(excludedDueCount, 'due task takes', 'due tasks take')} more energy`;
 
-  const handleOpenTasks = () => openTab(TABS.tasks);
+  const handleOpenTasks = () =>
+    openTab(TABS.tasks, { filterResetId: createId() });
 
-  if (tasks.length === 0 && excludedDueCount === 0) {
-    return (
-      <NoSuggestionsCard
-        hasExcludedTasks={hasExcludedTasks}
-        onOpenTasks={handleOpenTasks}
-      />
-    );
+  if (tasks.length === 0 && !hasExcludedTasks) {
+    return <NoSuggestionsCard />;
   }
   return (
     <Section
@@ -44,6 +44,13 @@ const TasksSection = () => {
         {tasks.map(task => (
           <SuggestedTaskRow key={task.id} task={task} />
         ))}
+        {tasks.length === 0 && (
+          <ListRow
+            title="Resting is fine too"
+            subtitle="Bigger tasks can wait"
+            leading={<IconDisc icon={faLeaf} />}
+          />
+        )}
         {excludedDueCount > 0 && (
           <Control
             label={excludedText}
