@@ -20,6 +20,17 @@ test('a 350-character thought keeps its full text in the notes', () => {
   ]);
 });
 
+test('a 200-character thought becomes the whole title', () => {
+  const text = 'a'.repeat(200);
+  const { runtime, item } = createRuntimeWithThought(text);
+
+  convertThoughtToTask(runtime, item);
+
+  expect(runtime.stores.tasks.getAll()).toMatchObject([
+    { title: text, notes: '' },
+  ]);
+});
+
 test('the first line of a multi-line thought becomes the title', () => {
   const { runtime, item } = createRuntimeWithThought('Shopping\nmilk\nbread');
 

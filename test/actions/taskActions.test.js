@@ -240,6 +240,27 @@ describe('reschedulePastDueTasks', () => {
     },
   );
 
+  test('a daily task follows a targetDate of tomorrow', () => {
+    const runtime = createRuntimeWithTask({ ...DAILY, dueDate: '2027-02-20' });
+
+    reschedulePastDueTasks(runtime, '2027-03-03');
+
+    expect(getOpenTask(runtime).dueDate).toBe('2027-03-03');
+  });
+
+  test('undo keeps a later edit to another field', () => {
+    const runtime = createRuntimeWithTask({ dueDate: '2027-02-20' });
+    const { undo } = reschedulePastDueTasks(runtime, null);
+    saveTask(runtime, { ...getOpenTask(runtime), title: 'Edited' });
+
+    undo();
+
+    expect(getOpenTask(runtime)).toMatchObject({
+      title: 'Edited',
+      dueDate: '2027-02-20',
+    });
+  });
+
   test("a daily task moved to today keeps today's reminder", () => {
     const reminderAt = toTimestamp('2027-03-02T15:00');
     const runtime = createRuntimeWithTask({

@@ -45,6 +45,12 @@ test('changeDueDate keeps dayOfMonth when the date is unchanged', () => {
   });
 });
 
+test('changeRecurrence leaves a recurrence of the same type unchanged', () => {
+  expect(
+    changeRecurrence(buildTask(MONTHLY_ON_30TH), 'monthly', '2027-03-02'),
+  ).toEqual({ dueDate: '2027-02-28' });
+});
+
 test('changeRecurrence gives an undated task the due date today', () => {
   expect(changeRecurrence(buildTask(), 'weekdays', '2027-03-02')).toEqual({
     dueDate: '2027-03-02',
