@@ -39,6 +39,14 @@ module.exports = [
     steps: OPEN_EDITOR,
   },
   {
+    name: 'medication-editor-supply',
+    scenarios: ['sample'],
+    steps: [
+      ...OPEN_EDITOR,
+      page => page.getByText('Delete medication').scrollIntoViewIfNeeded(),
+    ],
+  },
+  {
     name: 'medication-editor-deferred-time',
     scenarios: ['sample'],
     steps: [...OPEN_EDITOR, ['button', 'Add a time']],

@@ -20,7 +20,7 @@ const AdherenceCard = () => {
         progress={hasSlots ? takenCount / slotCount : 0}
         label={hasSlots ? `${percentage}%` : '–'}
       />
-      <View className="shrink grow basis-40">
+      <View className="grow basis-40">
         <AppText role="heading" aria-level={2} variant="heading">
           Past 7 days
         </AppText>

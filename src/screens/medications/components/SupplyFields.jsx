@@ -1,7 +1,5 @@
-import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faPrescriptionBottle } from '@fortawesome/free-solid-svg-icons/faPrescriptionBottle';
 import { View } from 'react-native';
-import IconDisc from '../../../components/common/IconDisc';
 import ListRow from '../../../components/common/ListRow';
 import RowGroup from '../../../components/common/RowGroup';
 import Stepper from '../../../components/fields/Stepper';
@@ -19,7 +17,7 @@ const SupplyFields = ({ form: { values, getFieldProps } }) => (
     />
     {values.isSupplyTracked && (
       <View className="flex-row flex-wrap gap-3 px-4 pb-4 pt-2.5">
-        <View className="shrink grow basis-32">
+        <View className="grow basis-28">
           <TextField
             label="Left now"
             placeholder="Pills or ml"
@@ -27,7 +25,7 @@ const SupplyFields = ({ form: { values, getFieldProps } }) => (
             {...getFieldProps('countText')}
           />
         </View>
-        <View className="shrink grow basis-32">
+        <View className="grow basis-28">
           <TextField
             label="Used per dose"
             inputMode="decimal"
@@ -39,8 +37,7 @@ const SupplyFields = ({ form: { values, getFieldProps } }) => (
     {values.isSupplyTracked && values.timeRows.length > 0 && (
       <ListRow
         title="Refill reminder"
-        subtitle={`${formatCount(values.reminderLeadDays, 'day')} ahead`}
-        leading={<IconDisc icon={faBell} size="small" />}
+        subtitle={`${formatCount(values.reminderLeadDays, 'day')} before it runs out`}
         trailingControl={
           <Stepper
             label="Days of notice"

@@ -27,7 +27,7 @@ const SupplyRow = ({ medication }) => {
         <Caption
           variant={isLow ? 'captionBold' : 'caption'}
           color={color}
-          className="shrink grow basis-40 py-2"
+          className="grow basis-40 py-2"
         >
           {formatSupply(supply, calendarDate)}
         </Caption>
