@@ -48,7 +48,12 @@ module.exports = [
   {
     name: 'habit-detail-paused',
     scenarios: ['sample'],
-    steps: [...DETAIL_STEPS, ['button', /^Pause,/]],
+    steps: [
+      ...DETAIL_STEPS,
+      ['button', /^Pause,/],
+      page =>
+        page.getByRole('button', { name: /^Resume/ }).scrollIntoViewIfNeeded(),
+    ],
   },
   {
     name: 'habit-delete-sheet',

@@ -181,6 +181,15 @@ describe('detail', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a double tap on Pause does not archive the habit', async () => {
+    const { stores } = await openDetail('xxx');
+
+    await pressButton(/^Pause,/);
+    await pressButton(/^Archive,/);
+
+    expect(stores.habits.getAll()).toMatchObject([{ paused: true }]);
+  });
+
   test('archiving can be undone', async () => {
     const { stores } = await openDetail('xxx');
     await pressButton(/^Archive,/);

@@ -32,7 +32,7 @@ const HabitsScreen = ({ navigation }) => {
           <EmptyState
             icon={faSeedling}
             title="Start with something small"
-            message="Off days are built in. Two a week keep your streak."
+            message="Off days are built in. Take two a week and your streak carries on."
             action={{ label: 'Start a habit', onPress: handleAdd }}
           />
         }

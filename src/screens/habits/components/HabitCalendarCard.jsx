@@ -1,3 +1,4 @@
+import { faLeaf } from '@fortawesome/free-solid-svg-icons/faLeaf';
 import { memo, useState } from 'react';
 import Caption from '../../../components/common/Caption';
 import Card from '../../../components/common/Card';
@@ -8,7 +9,7 @@ import HabitDayCell from './HabitDayCell';
 
 const DAY_APPEARANCES = {
   checked: { variant: 'accent' },
-  grace: { variant: 'tint' },
+  grace: { variant: 'tint', icon: faLeaf },
   unchecked: { variant: 'outlined' },
   beforeStart: { variant: 'plain' },
   unscheduled: { variant: 'plain' },

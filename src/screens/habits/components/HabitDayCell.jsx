@@ -7,6 +7,7 @@ import { useSelector } from '../../../hooks/useSelector';
 import { selectHabitDayStatus } from '../../../selectors/habitProgressSelectors';
 import { formatFullDate } from '../../../utils/dateFormat';
 import { getDayOfMonth } from '../../../utils/dateKeys';
+import { joinLabels } from '../../../utils/textFormat';
 
 const STATUS_DESCRIPTIONS = { grace: 'grace day', unscheduled: 'day off' };
 
@@ -30,9 +31,11 @@ const HabitDayCell = ({ habit, date, firstGraceDayNumber, appearances }) => {
   return (
     <DayCell
       role="checkbox"
-      label={[habit.name, formatFullDate(date), STATUS_DESCRIPTIONS[status]]
-        .filter(Boolean)
-        .join(', ')}
+      label={joinLabels(
+        habit.name,
+        formatFullDate(date),
+        STATUS_DESCRIPTIONS[status],
+      )}
       aria-checked={isChecked}
       disabled={status === 'future'}
       onPress={handlePress}

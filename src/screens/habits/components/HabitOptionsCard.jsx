@@ -10,14 +10,15 @@ import RowGroup from '../../../components/common/RowGroup';
 import { getHabitState } from '../../../domain/habitSchedule';
 import { useAction } from '../../../hooks/useAction';
 import { useLocale } from '../../../hooks/useLocale';
+import { useRowAction } from '../../../hooks/useRowAction';
 import { useSheet } from '../../../hooks/useSheet';
 import { formatTime, formatWeekdays } from '../../../utils/dateFormat';
 
 const HabitOptionsCard = ({ habit, onEdit }) => {
   const locale = useLocale();
   const openSheet = useSheet();
-  const savePausedState = useAction(setHabitState, 'Habit paused');
-  const saveArchivedState = useAction(setHabitState, 'Habit archived');
+  const savePausedState = useRowAction(setHabitState, 'Habit paused');
+  const saveArchivedState = useRowAction(setHabitState, 'Habit archived');
   const removeHabit = useAction(deleteHabit, 'Habit deleted');
 
   const handleArchive = () => saveArchivedState(habit, 'archived');

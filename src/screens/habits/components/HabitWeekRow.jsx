@@ -1,12 +1,12 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faLeaf } from '@fortawesome/free-solid-svg-icons/faLeaf';
 import { View } from 'react-native';
-import WeekdayHeader from '../../../components/common/WeekdayHeader';
+import PastWeekHeader from '../../../components/common/PastWeekHeader';
 import { GRACE_WINDOW_DAYS } from '../../../domain/kindStreak';
 import { useToday } from '../../../hooks/useClock';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectKindStreak } from '../../../selectors/habitProgressSelectors';
-import { getWeekday, listDatesEndingOn } from '../../../utils/dateKeys';
+import { listDatesEndingOn } from '../../../utils/dateKeys';
 import { formatKindStreak } from '../habitText';
 import HabitDayCell from './HabitDayCell';
 import HabitRow from './HabitRow';
@@ -28,7 +28,7 @@ const HabitWeekRow = ({ habit }) => {
     <View className="pb-3 pt-1">
       <HabitRow habit={habit} subtitle={formatKindStreak(streak)} />
       <View className="px-3">
-        <WeekdayHeader weekdays={dates.map(getWeekday)} />
+        <PastWeekHeader dates={dates} tone="accent" />
         <View className="flex-row">
           {dates.map(date => (
             <HabitDayCell

@@ -3,6 +3,7 @@ import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
 import IconDisc from '../../../components/common/IconDisc';
 import { getHabitState } from '../../../domain/habitSchedule';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectRemainingGraceDayCount } from '../../../selectors/habitProgressSelectors';
 import { formatCount, joinDetails } from '../../../utils/textFormat';
@@ -39,6 +40,7 @@ function getInactiveTexts(streak, habit) {
 
 const KindStreakCard = ({ habit, streak }) => {
   const graceDayCount = useSelector(selectRemainingGraceDayCount, habit);
+  const layoutClass = useIsLargeText() ? 'flex-col' : 'flex-row items-center';
   const isActive = getHabitState(habit) === 'active';
   const { title, message } = isActive
     ? getActiveTexts(streak, graceDayCount)
@@ -49,14 +51,14 @@ const KindStreakCard = ({ habit, streak }) => {
 
   return (
     <Card tone={tone} className="gap-4 p-4">
-      <View className="flex-row flex-wrap items-center gap-4">
+      <View className={`gap-4 ${layoutClass}`}>
         <IconDisc
           icon={getHabitIconOption(habit.icon).icon}
           tone={tone}
           size="large"
           isOnTint
         />
-        <View accessible aria-live="polite" className="shrink grow basis-44">
+        <View accessible aria-live="polite" className="shrink">
           <AppText variant={hasLongTitle ? 'heading' : 'title'}>
             {title}
           </AppText>

@@ -1,11 +1,11 @@
 import { setHabitState } from '../../../actions/habitActions';
 import Button from '../../../components/common/Button';
-import { useAction } from '../../../hooks/useAction';
+import { useRowAction } from '../../../hooks/useRowAction';
 
 /** Resumes a paused `habit` or restores an archived one. */
 const ReactivateButton = ({ habit, ...buttonProps }) => {
   const label = habit.archived ? 'Restore' : 'Resume';
-  const saveState = useAction(
+  const saveState = useRowAction(
     setHabitState,
     habit.archived ? 'Habit restored' : 'Habit resumed',
   );
