@@ -25,12 +25,14 @@ export function selectAbsenceChanges(stores) {
   if (!absence) {
     return null;
   }
-  const hasPastDueTasks = selectPastDueTasks(
+  const pastDueTasks = selectPastDueTasks(
     stores,
     stores.clock.getValue('today'),
-  ).some(task => task.dueDate <= absence.endDate);
+  );
   const hasHabitMisses = selectAbsencePauses(stores, absence).length > 0;
-  return hasPastDueTasks || hasHabitMisses
-    ? { hasPastDueTasks, hasHabitMisses }
+  // A due date that passed after the return is cleared too, but does not cause the offer.
+  return hasHabitMisses ||
+    pastDueTasks.some(task => task.dueDate <= absence.endDate)
+    ? { hasPastDueTasks: pastDueTasks.length > 0, hasHabitMisses }
     : null;
 }

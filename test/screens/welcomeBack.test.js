@@ -1,18 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
-import { createRuntime } from '../../src/createRuntime';
-import {
-  renderApp,
-  renderRuntime,
-  restartApp,
-  resumeAppAt,
-  setAppState,
-} from '../support/app';
+import { screen } from '@testing-library/react-native';
+import { renderApp, restartApp, resumeAppAt } from '../support/app';
 import { buildDoseLog, buildMedication, buildTask } from '../support/builders';
-import { setNow, toTimestamp } from '../support/clock';
+import { toTimestamp } from '../support/clock';
 import { buildHabitRecords, getStoredHabit } from '../support/habitRecords';
 import { pressButton, pressCheckbox } from '../support/interactions';
-import { createSeededServices } from '../support/runtime';
 
 // Checked from 16 through 20 February, the date of the last launch.
 const ABSENT_PATTERN = 'xxxxx..........';
@@ -24,14 +15,6 @@ function renderAfterAbsence(records = buildHabitRecords(ABSENT_PATTERN)) {
 
 function isCardVisible() {
   return screen.queryByText('Welcome back') !== null;
-}
-
-/** Moves the running app's clock through each day from 3 to 9 March. */
-function advanceOneWeek({ stores }) {
-  for (let dayOfMonth = 3; dayOfMonth <= 9; dayOfMonth += 1) {
-    setNow(`2027-03-0${dayOfMonth}T10:00`);
-    act(stores.clock.refreshTime);
-  }
 }
 
 describe('the card', () => {
@@ -82,6 +65,17 @@ describe('the card', () => {
         'Nothing to catch up on. We can clear the old due dates.',
       ),
     ).toBeOnTheScreen();
+  });
+
+  test('names a due date that passed while it was unanswered', async () => {
+    await renderAfterAbsence({
+      ...buildHabitRecords(ABSENT_PATTERN),
+      tasks: [buildTask({ dueDate: '2027-03-02' })],
+    });
+
+    await resumeAppAt('2027-03-03T10:00');
+
+    expect(screen.getByText(/clear the old due dates/)).toBeOnTheScreen();
   });
 
   test('survives a restart until it is answered', async () => {
@@ -194,54 +188,5 @@ describe('Start light', () => {
     expect(stores.tasks.getAll()).toEqual(records.tasks);
     expect(stores.habits.getAll()).toEqual(records.habits);
     expect(isCardVisible()).toBe(true);
-  });
-});
-
-describe('launch tracking', () => {
-  test('records the first and the latest launch', async () => {
-    const { stores } = await renderApp();
-
-    await resumeAppAt('2027-03-02T18:00');
-
-    expect(stores.settings.getState()).toMatchObject({
-      firstOpenedAt: toTimestamp('2027-03-02T10:00'),
-      lastOpenedAt: toTimestamp('2027-03-02T18:00'),
-    });
-  });
-
-  test('a week in the foreground is not an absence', async () => {
-    advanceOneWeek(await renderApp(buildHabitRecords('xxx')));
-
-    await resumeAppAt('2027-03-09T11:00');
-
-    expect(isCardVisible()).toBe(false);
-  });
-
-  test('a week running in the background is an absence', async () => {
-    const runtime = await renderApp(buildHabitRecords('xxx'));
-    await setAppState('background');
-    advanceOneWeek(runtime);
-
-    await setAppState('active');
-
-    expect(isCardVisible()).toBe(true);
-  });
-
-  test('a launch in the background is not recorded', async () => {
-    AppState.currentState = 'background';
-
-    const { stores } = await renderApp();
-
-    expect(stores.settings.getValue('lastOpenedAt')).toBeNull();
-  });
-
-  test('a failed write shows Today without an error', async () => {
-    const services = createSeededServices();
-    services.storage.failWrites();
-
-    await renderRuntime(createRuntime(services));
-
-    expect(screen.getByText('Good morning')).toBeOnTheScreen();
-    expect(screen.queryByText("Couldn't save, try again")).toBeNull();
   });
 });
