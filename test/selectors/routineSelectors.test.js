@@ -25,6 +25,7 @@ test.each([
   ['One step at a time', {}],
   ['None planned today', { routines: [buildRoutine({ days: [0] })] }],
   ['1 routine today', buildMorningRoutineData()],
+  ['2 routines today', { routines: [buildRoutine(), buildRoutine()] }],
   [
     'Morning: 1 of 3',
     buildMorningRoutineData({ checkedStepIds: ['bag', 'removed'] }),

@@ -58,11 +58,8 @@ const RoutineEditorScreen = ({ route }) => {
   const handleKindChange = kind =>
     updateValues(isExisting ? { kind } : changeStarterKind(values, kind));
 
-  const handleDeleteConfirm = () => {
-    if (removeRoutine(initialValues)) {
-      form.closeForm();
-    }
-  };
+  const handleDeleteConfirm = () =>
+    form.closeFormOnSuccess(removeRoutine(initialValues));
 
   const handleDelete = () =>
     openSheet(ActionSheet, {

@@ -41,7 +41,7 @@ const RoutinesScreen = ({ navigation }) => {
           <Section key={kind} title={ROUTINE_KIND_DETAILS[kind].label}>
             <RowGroup>
               {kindRoutines.map(routine => (
-                <RoutineRow key={routine.id} record={routine} />
+                <RoutineRow key={routine.id} routine={routine} />
               ))}
             </RowGroup>
           </Section>

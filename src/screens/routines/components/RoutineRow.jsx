@@ -30,7 +30,7 @@ function getProgressProps(progress, scheduleText) {
   };
 }
 
-const RoutineRow = ({ record: routine, areDaysVisible = true }) => {
+const RoutineRow = ({ routine, areDaysVisible = true }) => {
   const navigation = useNavigation();
   const locale = useLocale();
   const progress = useSelector(selectRoutineProgress, routine.id, useToday());

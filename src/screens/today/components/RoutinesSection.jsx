@@ -16,7 +16,7 @@ const RoutinesSection = () => {
         {routines.map(routine => (
           <RoutineRow
             key={routine.id}
-            record={routine}
+            routine={routine}
             areDaysVisible={false}
           />
         ))}
