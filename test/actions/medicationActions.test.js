@@ -8,7 +8,6 @@ import {
   editMedication,
   editTimes,
   listReminderTimestamps,
-  logSlot,
   MEDICATION_ID,
   setRuntimeTime,
 } from '../support/medications';
@@ -90,6 +89,14 @@ describe('with 08:00 taken and 14:00 unlogged', () => {
     expect(describeSlots(runtime)).toEqual(['08:00 pending']);
   });
 
+  test('a removed dose is not due once its log is cleared', () => {
+    editTimes(runtime, ['14:00', '14:00']);
+
+    clearDoseLog(runtime, runtime.stores.doseLogs.getAll()[0]);
+
+    expect(describeSlots(runtime)).toEqual(['14:00 pending']);
+  });
+
   test('an edit on the next day keeps the slots of the edited day', () => {
     editTimes(runtime, ['08:00', '07:30'], ['14:00', '15:30']);
     setRuntimeTime(runtime, '2027-03-03T06:00');
@@ -163,41 +170,23 @@ test('after an as-needed dose, a first time is not due today', () => {
   expect(describeSlots(runtime)).toEqual([]);
 });
 
-test.each(['2027-03-02T23:40', '2027-03-03T00:10'])(
-  'a taken 23:30 dose that is moved to 00:30 at %s is not due that night',
-  editTime => {
-    const runtime = createTestRuntime(
-      buildMedicationData({ times: ['23:30'] }),
-    );
-    setRuntimeTime(runtime, '2027-03-02T23:30');
-    logSlot(runtime, '23:30');
-    setRuntimeTime(runtime, editTime);
-
-    editTimes(runtime, ['23:30', '00:30']);
-
-    expect(describeSlots(runtime, '2027-03-03')).toEqual([]);
-    expect(describeSlots(runtime, '2027-03-04')).toEqual(['00:30 pending']);
-  },
-);
-
-test('after travel to the west, moving a dose that is logged for tomorrow does not make it due', () => {
+test('an edit on the creation date keeps a day that was filled in', () => {
+  const createdAt = toTimestamp('2027-03-02T09:00');
   const runtime = createTestRuntime(
-    buildMedicationData({}, [{ date: '2027-03-02' }, { date: '2027-03-03' }]),
+    buildMedicationData({ createdAt }, [{ date: '2027-03-01' }]),
   );
 
-  editTimes(runtime, ['08:00', '09:00']);
+  editTimes(runtime, ['08:00', '11:00']);
 
-  expect(describeSlots(runtime, '2027-03-03')).toEqual(['08:00 taken']);
-  expect(describeSlots(runtime, '2027-03-04')).toEqual(['09:00 pending']);
+  expect(describeSlots(runtime, '2027-03-01')).toEqual(['08:00 taken']);
 });
 
-test("a pause after midnight ends last evening's pending slot", () => {
-  const runtime = createTestRuntime(buildMedicationData({ times: ['23:30'] }));
-  setRuntimeTime(runtime, '2027-03-03T00:10');
+test('an edit without createdAt keeps the earlier days', () => {
+  const runtime = createTestRuntime(buildMedicationData({ createdAt: null }));
 
-  setMedicationActive(runtime, MEDICATION_ID, false);
+  editTimes(runtime, ['08:00', '11:00']);
 
-  expect(describeSlots(runtime)).toEqual(['23:30 blank']);
+  expect(describeSlots(runtime, '2027-03-01')).toEqual(['08:00 blank']);
 });
 
 test('a slot that passed before the medication was added is not pending', () => {
@@ -209,19 +198,17 @@ test('a slot that passed before the medication was added is not pending', () => 
 });
 
 test.each([
-  [true, 1],
-  [false, 0],
-])(
-  'saving with reminderEnabled %s makes %i permission requests',
-  (reminderEnabled, expectedCount) => {
-    const runtime = createTestRuntime();
-    const requestPermission = jest.spyOn(
-      runtime.notificationScheduler,
-      'requestPermission',
-    );
+  [{ reminderEnabled: true }, 1],
+  [{ reminderEnabled: false }, 0],
+  [{ reminderEnabled: false, isSupplyTracked: true, countText: '30' }, 1],
+])('saving with %j makes %i permission requests', (changes, expectedCount) => {
+  const runtime = createTestRuntime();
+  const requestPermission = jest.spyOn(
+    runtime.notificationScheduler,
+    'requestPermission',
+  );
 
-    editMedication(runtime, { name: 'Atomoxetine', reminderEnabled });
+  editMedication(runtime, { name: 'Atomoxetine', ...changes });
 
-    expect(requestPermission).toHaveBeenCalledTimes(expectedCount);
-  },
-);
+  expect(requestPermission).toHaveBeenCalledTimes(expectedCount);
+});

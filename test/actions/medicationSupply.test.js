@@ -73,6 +73,16 @@ describe('the remaining amount', () => {
     expect(getSupply(runtime).remainingAmount).toBe(19);
   });
 
+  test('counts the doses of every month since the count', () => {
+    const inventory = { count: 20, countedAt: toTimestamp('2025-05-01T07:00') };
+    const logs = ['2025-05-01', '2026-08-15', '2027-03-02'].map(date => ({
+      date,
+    }));
+    const runtime = createTestRuntime(buildMedicationData({ inventory }, logs));
+
+    expect(getSupply(runtime).remainingAmount).toBe(17);
+  });
+
   test('does not go below 0', () => {
     const runtime = createRuntimeWithSupply('0');
 
@@ -86,6 +96,7 @@ test.each([
   ['20', {}, '2027-03-21'],
   ['5', { days: [1, 2, 3, 4, 5] }, '2027-03-08'],
   ['0.3', { amountPerDoseText: '0.1' }, '2027-03-04'],
+  ['5', { amountPerDoseText: '2' }, '2027-03-03'],
   ['0', {}, '2027-03-02'],
   ['9999', {}, null],
   ['20', { active: false }, null],
