@@ -1,3 +1,8 @@
+import { MS_PER_MINUTE } from '../constants/time';
+
+// Without a limit, an app left with its share sheet open would never lock.
+const SUSPENSION_TIMEOUT_MS = MS_PER_MINUTE;
+
 function addSystemDialogs({ stores }, count) {
   stores.lock.setState(state => ({
     systemDialogCount: state.systemDialogCount + count,
@@ -29,6 +34,24 @@ export function lockApp({ stores }) {
   if (stores.settings.getState().appLock) {
     stores.lock.setState({ isLocked: true });
   }
+}
+
+/** Records that a system dialog left the app in the background without locking it. */
+export function startLockSuspension({ stores }) {
+  stores.lock.setState({ suspendedAtMs: Date.now() });
+}
+
+export function endLockSuspension({ stores }) {
+  stores.lock.setState({ suspendedAtMs: null });
+}
+
+export function hasLockSuspensionExpired({ stores }) {
+  const { suspendedAtMs } = stores.lock.getState();
+  // The difference is negative when the device clock was set back.
+  return (
+    suspendedAtMs !== null &&
+    Math.abs(Date.now() - suspendedAtMs) >= SUSPENSION_TIMEOUT_MS
+  );
 }
 
 function disableUnavailableLock({ stores }) {

@@ -1,22 +1,16 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { lockApp, unlockApp } from '../actions/lockActions';
-import { MS_PER_MINUTE } from '../constants/time';
+import {
+  endLockSuspension,
+  hasLockSuspensionExpired,
+  lockApp,
+  startLockSuspension,
+  unlockApp,
+} from '../actions/lockActions';
 import { useRuntime } from '../context/RuntimeContext';
 import { useAppStateChange } from './useAppState';
 import { useIsLocked } from './useIsLocked';
 import { useSetting } from './useSetting';
-
-// Without a limit, an app left with its share sheet open would never lock.
-const SYSTEM_DIALOG_TIMEOUT_MS = MS_PER_MINUTE;
-
-function hasDialogTimedOut(suspendedAtMs) {
-  // The difference is negative when the device clock was set back.
-  return (
-    suspendedAtMs !== null &&
-    Math.abs(Date.now() - suspendedAtMs) >= SYSTEM_DIALOG_TIMEOUT_MS
-  );
-}
 
 /** Locks the app when it enters the background, and prompts once when it returns. */
 export function useAppLock() {
@@ -28,8 +22,6 @@ export function useAppLock() {
   const [lastResult, setLastResult] = useState(null);
   const isPromptOpen = useRef(false);
   const isPromptDue = useRef(true);
-  // When the app went to the background without locking, or null.
-  const suspendedAtMs = useRef(null);
 
   async function requestUnlock() {
     if (isPromptOpen.current) {
@@ -43,7 +35,7 @@ export function useAppLock() {
       isPromptOpen.current = false;
     }
     if (AppState.currentState === 'background') {
-      suspendedAtMs.current = Date.now();
+      startLockSuspension(runtime);
     }
   }
 
@@ -56,15 +48,15 @@ export function useAppLock() {
     if (lock.getState().systemDialogCount === 0) {
       engageLock();
     } else if (!isPromptOpen.current) {
-      suspendedAtMs.current = Date.now();
+      startLockSuspension(runtime);
     }
   }
 
   function handleForeground() {
-    if (hasDialogTimedOut(suspendedAtMs.current)) {
+    if (hasLockSuspensionExpired(runtime)) {
       engageLock();
     }
-    suspendedAtMs.current = null;
+    endLockSuspension(runtime);
     if (isPromptDue.current && lock.getState().isLocked) {
       requestUnlock();
     }

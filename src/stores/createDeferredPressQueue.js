@@ -1,6 +1,5 @@
+import { DEFERRED_PRESSES_KEY } from '../constants/storageKeys';
 import { pressSchema } from '../domain/schemas/reminderSchemas';
-
-const DEFERRED_PRESSES_KEY = 'deferredPresses';
 
 /**
  * Holds the notification presses that cannot be handled yet. They are stored because

@@ -1,6 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeAuthenticator } from '../fakes/createFakeAuthenticator';
-import { advanceTime, renderApp, restartApp } from '../support/app';
+import {
+  advanceTime,
+  renderApp,
+  restartApp,
+  setAppState,
+} from '../support/app';
 import {
   buildHabit,
   buildMedication,
@@ -10,6 +15,7 @@ import {
 import { setNow, toTimestamp } from '../support/clock';
 import { pressButton } from '../support/interactions';
 import { pressDisplayedNotification } from '../support/notifications';
+import { startExport } from '../support/settingsInteractions';
 
 const PRESS_TIME = '2027-03-02T12:01';
 const task = buildTask({ reminderAt: toTimestamp('2027-03-02T12:00') });
@@ -115,4 +121,22 @@ test('a tap while the app is locked opens the source after the unlock', async ()
   authenticator.setResult('success');
   await pressButton('Unlock');
   expect(queryHeading('Edit task')).toBeOnTheScreen();
+});
+
+test('a button waits for the unlock when the app was left on a share sheet', async () => {
+  const { services, stores } = await renderApp({
+    settings: { appLock: true },
+    tasks: [task],
+  });
+  jest
+    .spyOn(services.fileSystem, 'shareJson')
+    .mockReturnValue(new Promise(() => {}));
+  await startExport();
+  await setAppState('background');
+
+  await act(() =>
+    pressDisplayedNotification(services.notifier, PRESS_TIME, 'done'),
+  );
+
+  expect(stores.tasks.getAll()).toMatchObject([{ status: 'open' }]);
 });

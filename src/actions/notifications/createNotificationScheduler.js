@@ -2,7 +2,11 @@ import {
   TEST_TEXT,
   TIME_ZONE_TEXT,
 } from '../../domain/notifications/notificationText';
-import { runWithSystemDialog } from '../lockActions';
+import {
+  hasLockSuspensionExpired,
+  lockApp,
+  runWithSystemDialog,
+} from '../lockActions';
 import { createDeviceReconciler } from './createDeviceReconciler';
 import { createNotificationSync } from './createNotificationSync';
 import { createPressHandler } from './createPressHandler';
@@ -79,6 +83,10 @@ export function createNotificationScheduler(runtime) {
   async function handleEvent(event) {
     // With no UI mounted, nothing else advances the clock store.
     stores.clock.refreshTime();
+    // A press arrives before the foreground event that would lock the app.
+    if (hasLockSuspensionExpired(runtime)) {
+      lockApp(runtime);
+    }
     if (event.type === 'delivered') {
       reportStaleTimeZone();
     } else {
