@@ -180,6 +180,17 @@ describe('pickBackup', () => {
     expect(await pickBackup(createTestRuntime())).toBeNull();
   });
 
+  test('accepts a file of exactly 100 MB', async () => {
+    const runtime = createTestRuntime();
+    runtime.services.fileSystem.setPickedFile(buildBackupText(), {
+      sizeBytes: 100_000_000,
+    });
+
+    const { collections } = await pickBackup(runtime);
+
+    expect(collections.tasks).toHaveLength(3);
+  });
+
   test('refuses a file over 100 MB without reading it', async () => {
     const runtime = createTestRuntime();
     const readText = jest.fn();

@@ -11,9 +11,9 @@ function buildDailyHabits(length) {
   return Array.from({ length }, () => buildHabit({ reminderTime: '18:00' }));
 }
 
-function buildNoonTasks(length) {
+function buildNoonTasks(length, date = '2027-03-02') {
   return Array.from({ length }, () =>
-    buildTask({ reminderAt: toTimestamp('2027-03-02T12:00') }),
+    buildTask({ reminderAt: toTimestamp(`${date}T12:00`) }),
   );
 }
 
@@ -72,6 +72,19 @@ test('a distant task gets a slot before further days of a habit', async () => {
   });
 
   expect(listPendingTimes(notifier, 'task')).toEqual(['2028-01-10T09:00']);
+});
+
+test('the next 3 days of a habit get slots before distant tasks', async () => {
+  const { notifier } = await createSyncedRuntime({
+    habits: buildDailyHabits(1),
+    tasks: buildNoonTasks(60, '2027-06-01'),
+  });
+
+  expect(listPendingTimes(notifier, 'habit')).toEqual([
+    '2027-03-02T18:00',
+    '2027-03-03T18:00',
+    '2027-03-04T18:00',
+  ]);
 });
 
 test('the timer gets a slot before sooner reminders', async () => {

@@ -161,6 +161,17 @@ test('recurring reminders leave the display after 20 hours, and a task stays', a
   expect(listDisplayedTypes(notifier)).toEqual(['task']);
 });
 
+test("a habit's reminder for today does not keep yesterday's on display", async () => {
+  const { runtime, notifier } = await createSyncedRuntime({ habits: [habit] });
+
+  setNow('2027-03-03T12:05');
+  await syncNotifications(runtime);
+
+  expect(notifier.getDisplayedNotifications()).toMatchObject([
+    { date: '2027-03-03' },
+  ]);
+});
+
 describe('the timer notification', () => {
   async function startTimer() {
     const context = await createSyncedRuntime();

@@ -113,6 +113,17 @@ describe('turning on the app lock', () => {
     );
   });
 
+  test('makes a dose reminder require the unlock, although its text is unchanged', async () => {
+    const { stores, notifier } = await createSyncedRuntime({
+      medications: [buildMedication()],
+    });
+
+    stores.settings.saveValues({ appLock: true });
+    await runDeferredSync();
+
+    expect(notifier.getPendingNotifications()[0].requiresUnlock).toBe(true);
+  });
+
   test('removes user text also when scheduling fails', async () => {
     const { stores, notifier } = await createNamedNotifications();
     notifier.failScheduling();
