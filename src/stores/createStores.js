@@ -39,6 +39,7 @@ export function createStores({ storage, deviceLocale }, collectionDefinitions) {
     lock: createMemoryStore(readTracker, {
       isLocked: settings.getValue('appLock'),
       systemDialogCount: 0,
+      suspendedAtMs: null,
     }),
     notificationStatus: createMemoryStore(readTracker, {
       permission: null,
