@@ -30,6 +30,17 @@ test('a second save for a date updates its log', () => {
   ]);
 });
 
+test('an edit of bedTime alone is saved', () => {
+  const runtime = createTestRuntime();
+  saveSleepLog(runtime, VALUES);
+
+  saveSleepLog(runtime, { ...VALUES, bedTime: '01:15' });
+
+  expect(runtime.stores.sleepLogs.getAll()).toMatchObject([
+    { bedAt: toTimestamp('2027-03-02T01:15') },
+  ]);
+});
+
 test('a log that moves to a logged date replaces the log of that date', () => {
   const { runtime } = createRuntimeWithTwoLogs();
 
