@@ -18,7 +18,7 @@ describe('the unreadable-data notice', () => {
     await renderWithUnreadableMoods();
 
     expect(screen.getByText(TITLE)).toBeOnTheScreen();
-    expect(screen.getByText('Renew prescription')).toBeOnTheScreen();
+    expect(screen.getByText('Morning routine')).toBeOnTheScreen();
   });
 
   test('stays dismissed after a restart', async () => {

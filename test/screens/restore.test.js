@@ -83,7 +83,7 @@ test('Replace my data ends on Today with the restored records', async () => {
   await pressButton('Replace my data');
 
   expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
-  expect(screen.getByText('Renew prescription')).toBeOnTheScreen();
+  expect(screen.getByText('Morning routine')).toBeOnTheScreen();
   expect(screen.queryByText('Buy stamps')).toBeNull();
 });
 
@@ -105,7 +105,7 @@ test('a failed write can be tried again', async () => {
 
   await pressButton('Replace my data');
 
-  expect(screen.getByText('Renew prescription')).toBeOnTheScreen();
+  expect(screen.getByText('Morning routine')).toBeOnTheScreen();
 });
 
 test('a refused file shows its cause', async () => {
