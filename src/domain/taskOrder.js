@@ -39,19 +39,17 @@ function isDue(task, today) {
 
 /**
  * Returns the first `openTasks` that fit `energy` (all fit when it is null). A repeating
- * task is a candidate only once it is due. `hasExcludedTasks` tells whether a candidate
- * needs more energy, and `excludedDueCount` counts those that are due by `today`.
+ * task that is not due comes last, as it may have just been completed.
+ * `excludedDueCount` counts the tasks due by `today` that need more energy.
  */
 export function suggestTasks(openTasks, energy, today) {
-  const candidates = openTasks.filter(
-    task => !task.recurrence || isDue(task, today),
-  );
-  const fittingTasks = candidates.filter(task => fitsEnergy(task, energy));
-  const excludedTasks = candidates.filter(task => !fitsEnergy(task, energy));
+  const fittingTasks = openTasks.filter(task => fitsEnergy(task, energy));
+  const excludedTasks = openTasks.filter(task => !fitsEnergy(task, energy));
   return {
     tasks: takeSmallest(
       fittingTasks,
       MAX_SUGGESTION_COUNT,
+      task => task.recurrence !== null && !isDue(task, today),
       ...SORT_KEY_GETTERS,
     ),
     hasExcludedTasks: excludedTasks.length > 0,

@@ -76,24 +76,39 @@ describe('after completing a daily task', () => {
     await renderApp({
       tasks: [
         buildTask({ dueDate: '2027-03-02', recurrence: { type: 'daily' } }),
+        buildTask({ title: 'Undated task' }),
       ],
     });
     await pressCheckbox('Call the dentist');
   });
 
-  test('no task is suggested', () => {
-    expect(screen.getByText('All clear for today')).toBeOnTheScreen();
+  test('the next instance is suggested last', () => {
+    expect(listControlNames('checkbox')).toEqual([
+      'Undated task',
+      'Call the dentist',
+    ]);
   });
 
   test('the toast names the next due date', () => {
     expect(screen.getByText('Done. Next due tomorrow')).toBeOnTheScreen();
   });
 
-  test('the next instance is suggested on its due date', async () => {
+  test('the next instance is suggested first on its due date', async () => {
     await resumeAppAt('2027-03-03T08:00');
 
-    expect(listControlNames('checkbox')).toEqual(['Call the dentist']);
+    expect(listControlNames('checkbox')).toEqual([
+      'Call the dentist',
+      'Undated task',
+    ]);
   });
+});
+
+test('one press starts a focus session when no task is suggested', async () => {
+  await renderApp({ settings: { setupHintsDismissed: true } });
+
+  await pressButton('Start a focus session');
+
+  expect(screen.getByText('25:00')).toBeOnTheScreen();
 });
 
 test('the greeting stays on the evening until dayStartHour', async () => {

@@ -8,6 +8,7 @@ import { ROUTES } from '../../../constants/routes';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectAreSetupHintsVisible } from '../../../selectors/setupHintSelectors';
 import { selectHasTasks } from '../../../selectors/taskSelectors';
+import StartFocusButton from './StartFocusButton';
 
 const NoSuggestionsCard = () => {
   const navigation = useNavigation();
@@ -30,9 +31,10 @@ const NoSuggestionsCard = () => {
     <Card>
       <ListRow
         leading={<IconDisc icon={faLeaf} />}
-        title="All clear for today"
-        subtitle="Add a task whenever you like"
+        title="Your list is clear"
+        subtitle="Add a task, or just focus"
         onPress={handleAdd}
+        trailingControl={<StartFocusButton />}
       />
     </Card>
   );

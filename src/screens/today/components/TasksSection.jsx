@@ -15,6 +15,7 @@ import { selectTaskSuggestions } from '../../../selectors/taskSelectors';
 import { createId } from '../../../utils/ids';
 import { formatCount } from '../../../utils/textFormat';
 import NoSuggestionsCard from './NoSuggestionsCard';
+import StartFocusButton from './StartFocusButton';
 import SuggestedTaskRow from './SuggestedTaskRow';
 
 const TasksSection = () => {
@@ -49,6 +50,7 @@ const TasksSection = () => {
             title="Resting is fine too"
             subtitle="Bigger tasks can wait"
             leading={<IconDisc icon={faLeaf} />}
+            trailingControl={<StartFocusButton />}
           />
         )}
         {excludedDueCount > 0 && (
