@@ -13,6 +13,7 @@ import {
 import { createTimestamp } from './sampleLogs';
 
 export const TEN_YEARS_IN_DAYS = 3650;
+const DAYS_SINCE_SUPPLY_COUNT = 28;
 const INBOX_ITEM_COUNT = 20;
 
 function createOpenTask(random, dates, today) {
@@ -36,7 +37,11 @@ export function createHistoryData(
   const today = getCalendarDate(nowMs);
   const dates = listDatesEndingOn(addDays(today, -1), dayCount);
   const firstOpenedAt = createTimestamp(dates[0], '07:00');
-  const sources = createSources(random, firstOpenedAt);
+  const sources = createSources(
+    random,
+    firstOpenedAt,
+    createTimestamp(addDays(today, -DAYS_SINCE_SUPPLY_COUNT), '07:00'),
+  );
   const unbrokenHabitId = hasUnbrokenStreak && sources.habits[0].id;
   const data = { settings: { firstOpenedAt }, ...sources };
 

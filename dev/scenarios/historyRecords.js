@@ -32,7 +32,7 @@ export function createTask(random, values) {
 }
 
 /** Returns 10 habits, 3 routines of 5 steps and 2 medications of 2 doses, all with reminders. */
-export function createSources(random, createdAt) {
+export function createSources(random, createdAt, countedAt) {
   const routines = ['morning', 'work', 'winddown'].map((kind, index) => ({
     id: random.nextId(),
     name: `Routine ${index + 1}`,
@@ -72,7 +72,13 @@ export function createSources(random, createdAt) {
       scheduleHistory: [],
       reminderEnabled: true,
       ignoreQuietHours: false,
-      inventory: null,
+      inventory: {
+        count: 120,
+        countedAt,
+        amountPerDose: 1,
+        reminderLeadDays: 7,
+        reminderDate: null,
+      },
     })),
   };
 }
