@@ -21,6 +21,10 @@ const LIST_ROUTES = [
   ROUTES.focusHistory,
   ROUTES.timer,
   ROUTES.appointmentSummary,
+  ROUTES.search,
+  ROUTES.settings,
+  ROUTES.reminders,
+  ROUTES.quietHours,
 ];
 // [route name, id parameter, collection name]
 const RECORD_ROUTES = [
@@ -34,13 +38,21 @@ const RECORD_ROUTES = [
   [ROUTES.journalEditor, 'entryId', 'journalEntries'],
   [ROUTES.sleepEditor, 'entryId', 'sleepLogs'],
 ];
+const SETTING_DEPTH = 2;
 const RECORD_FIELD_DEPTH = 3;
+
+/** Other mutations remove whole records or collections, which leaves less to render. */
+function isFieldMutation({ path }) {
+  return (
+    path.length >= (path[0] === 'settings' ? SETTING_DEPTH : RECORD_FIELD_DEPTH)
+  );
+}
 
 /** Returns the version 1 backup with every sampled field mutation that restore accepts. */
 async function buildMutatedText(seed) {
   const mutations = fc
     .sample(mutationArbitrary, { seed, numRuns: 500 })
-    .filter(({ path }) => path.length >= RECORD_FIELD_DEPTH);
+    .filter(isFieldMutation);
   let text = buildBackupText();
   for (const mutation of mutations) {
     const mutatedText = applyMutation(text, mutation);
