@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from './app';
 
-export async function pressControl(role, name) {
+async function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);
 }

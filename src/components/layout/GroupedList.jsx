@@ -72,7 +72,8 @@ const GroupedList = ({
       ListEmptyComponent={<View className="px-4">{emptyState}</View>}
       contentContainerStyle={{ paddingBottom: contentInset }}
       onEndReached={onEndReached}
-      initialNumToRender={12}
+      initialNumToRender={10}
+      maxToRenderPerBatch={4}
       windowSize={5}
       renderScrollComponent={renderScrollView}
       keyboardDismissMode="on-drag"

@@ -2,7 +2,7 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable, {
   SwipeDirection,
@@ -33,7 +33,7 @@ const TaskRow = ({ record: task }) => {
   const toggleTask = useTaskToggle(task);
   const removeTask = useAction(deleteTask, 'Task deleted');
   const swipeableRef = useRef(null);
-  const isSwipingRef = useRef(false);
+  const [isSwiping, setIsSwiping] = useState(false);
   const isDone = task.status === 'done';
   const toggleLabel = isDone ? 'Reopen' : 'Done';
   const energyOption = getEnergyOption(task.energy);
@@ -48,7 +48,7 @@ const TaskRow = ({ record: task }) => {
 
   // The release that ends a swipe also arrives as a press.
   const ignoreDuringSwipe = onPress => () => {
-    if (!isSwipingRef.current) {
+    if (!isSwiping) {
       onPress();
     }
   };
@@ -62,16 +62,17 @@ const TaskRow = ({ record: task }) => {
       overshootRight={false}
       renderLeftActions={() => (
         <SwipeAction
+          isVisible={isSwiping}
           isPrimary
           icon={isDone ? faRotateLeft : faCheck}
           label={toggleLabel}
         />
       )}
       renderRightActions={() => (
-        <SwipeAction icon={faTrashCan} label="Delete" />
+        <SwipeAction isVisible={isSwiping} icon={faTrashCan} label="Delete" />
       )}
-      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
-      onSwipeableClose={() => (isSwipingRef.current = false)}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={handleSwipeOpen}
     >
       <View className="bg-surface">
