@@ -7,7 +7,7 @@ import { createRandom } from './createRandom';
 import {
   createDayRecords,
   createList,
-  createSources,
+  createReminderSources,
   createTask,
 } from './historyRecords';
 import { createTimestamp } from './sampleLogs';
@@ -37,12 +37,12 @@ export function createHistoryData(
   const today = getCalendarDate(nowMs);
   const dates = listDatesEndingOn(addDays(today, -1), dayCount);
   const firstOpenedAt = createTimestamp(dates[0], '07:00');
-  const sources = createSources(
+  const sources = createReminderSources(
     random,
     firstOpenedAt,
     createTimestamp(addDays(today, -DAYS_SINCE_SUPPLY_COUNT), '07:00'),
   );
-  const unbrokenHabitId = hasUnbrokenStreak && sources.habits[0].id;
+  const unbrokenHabitId = hasUnbrokenStreak ? sources.habits[0].id : null;
   const data = { settings: { firstOpenedAt }, ...sources };
 
   // Newest first, so that every `dayCount` gives the same recent days.

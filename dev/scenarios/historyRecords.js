@@ -32,7 +32,7 @@ export function createTask(random, values) {
 }
 
 /** Returns 10 habits, 3 routines of 5 steps and 2 medications of 2 doses, all with reminders. */
-export function createSources(random, createdAt, countedAt) {
+export function createReminderSources(random, createdAt, countedAt) {
   const routines = ['morning', 'work', 'winddown'].map((kind, index) => ({
     id: random.nextId(),
     name: `Routine ${index + 1}`,
@@ -83,20 +83,20 @@ export function createSources(random, createdAt, countedAt) {
   };
 }
 
-/** Returns the records of `date`. The habit `unbrokenHabitId`, if given, is always checked. */
+/** Returns the records of `date`. The habit `unbrokenHabitId`, unless null, is always checked. */
 export function createDayRecords(random, sources, date, unbrokenHabitId) {
   const midnightMs = getInstantMs(date, '00:00');
   const getHourTimestamp = hour =>
     getTimestamp(midnightMs + hour * MS_PER_HOUR);
-  const morning = getHourTimestamp(8);
-  const evening = getHourTimestamp(17);
+  const createdAt = getHourTimestamp(8);
+  const completedAt = getHourTimestamp(17);
 
   return {
     tasks: createList(6, () =>
       createTask(random, {
         status: 'done',
-        createdAt: morning,
-        doneAt: evening,
+        createdAt,
+        doneAt: completedAt,
       }),
     ),
     habitChecks: sources.habits
@@ -117,7 +117,7 @@ export function createDayRecords(random, sources, date, unbrokenHabitId) {
       checkedStepIds: sources.routineSteps
         .filter(step => step.routineId === id)
         .map(step => step.id),
-      completedAt: evening,
+      completedAt,
     })),
     moodEntries: createList(3, index => ({
       id: random.nextId(),
@@ -160,7 +160,7 @@ export function createDayRecords(random, sources, date, unbrokenHabitId) {
     brainDumpItems: createList(2, () => ({
       id: random.nextId(),
       text: random.pickItem(THOUGHTS).text,
-      createdAt: morning,
+      createdAt,
       state: random.pickItem(['converted', 'archived']),
     })),
     journalEntries: createList(1, () => ({
@@ -170,8 +170,8 @@ export function createDayRecords(random, sources, date, unbrokenHabitId) {
         JOURNAL_ENTRY_LENGTH,
         `${random.pickItem(JOURNAL_ENTRIES).body} `,
       ),
-      createdAt: evening,
-      updatedAt: evening,
+      createdAt: completedAt,
+      updatedAt: completedAt,
     })),
     sleepLogs: createList(1, () => ({
       id: random.nextId(),

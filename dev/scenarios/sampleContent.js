@@ -32,14 +32,19 @@ export const DONE_TASK_TITLES = [
 ];
 
 export const HABITS = [
-  { name: 'Walk outside', icon: 'walking', days: EVERY_DAY, rate: 0.88 },
-  { name: 'Stretch', icon: 'dumbbell', days: [2, 4, 6], rate: 0.9 },
+  {
+    name: 'Walk outside',
+    icon: 'walking',
+    days: EVERY_DAY,
+    checkProbability: 0.88,
+  },
+  { name: 'Stretch', icon: 'dumbbell', days: [2, 4, 6], checkProbability: 0.9 },
   {
     name: 'Read a page',
     icon: 'book',
     days: EVERY_DAY,
     reminderTime: '21:00',
-    rate: 0.55,
+    checkProbability: 0.55,
   },
 ];
 

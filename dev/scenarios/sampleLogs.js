@@ -18,7 +18,9 @@ export function createHabitRecords({ dates, today, createdAt, random }) {
     dates
       .filter(date => habit.days.includes(getWeekday(date)))
       .filter(date =>
-        date === today ? index === 0 : random.nextBoolean(habit.rate),
+        date === today
+          ? index === 0
+          : random.nextBoolean(habit.checkProbability),
       )
       .map(date => ({ id: createId(), habitId: habit.id, date, done: true })),
   );
@@ -53,7 +55,7 @@ export function createRoutineRecords({ dates, today, random }) {
 export function createMedicationRecords({ dates, now, createdAt, random }) {
   const times = ['08:00', '13:00'];
   const lastLowDosageDate = dates[20];
-  const scheduled = {
+  const scheduledMedication = {
     id: createId(),
     name: 'Methylphenidate',
     dosage: '10 mg',
@@ -62,7 +64,7 @@ export function createMedicationRecords({ dates, now, createdAt, random }) {
     inventory: { count: 60, countedAt: createTimestamp(dates[21], '07:00') },
     scheduleHistory: [{ lastDate: lastLowDosageDate, dosage: '5 mg', times }],
   };
-  const asNeeded = {
+  const asNeededMedication = {
     id: createId(),
     name: 'Melatonin',
     dosage: '1 mg',
@@ -93,13 +95,13 @@ export function createMedicationRecords({ dates, now, createdAt, random }) {
     const status = index % 19 === 0 ? 'skipped' : 'taken';
     const logs = times
       .filter(time => time === '08:00' || random.nextBoolean(0.8))
-      .map(time => createLog(scheduled, date, time, status, dosage));
+      .map(time => createLog(scheduledMedication, date, time, status, dosage));
     return index % 13 === 0
-      ? [...logs, createLog(asNeeded, date, null, 'taken', '1 mg')]
+      ? [...logs, createLog(asNeededMedication, date, null, 'taken', '1 mg')]
       : logs;
   });
   return {
-    medications: [scheduled, asNeeded],
+    medications: [scheduledMedication, asNeededMedication],
     doseLogs: doseLogs.filter(log => log.loggedAt <= now),
   };
 }
@@ -109,13 +111,13 @@ export function createWellbeingRecords({ dates, now, random }, doneTasks) {
   const records = { sleepLogs: [], moodEntries: [], focusSessions: [] };
   dates.forEach((date, index) => {
     const isRested = [0, 1, 3, 6].includes(index % 7);
-    const wakeOffset = random.nextInteger(-3, 3) * 5;
+    const wakeOffsetMinutes = random.nextInteger(-3, 3) * 5;
     const sleepMinutes = (isRested ? 425 : 320) + random.nextInteger(0, 14) * 5;
     records.sleepLogs.push({
       id: createId(),
       date,
-      bedAt: createTimestamp(date, '07:00', wakeOffset - sleepMinutes),
-      wakeAt: createTimestamp(date, '07:00', wakeOffset),
+      bedAt: createTimestamp(date, '07:00', wakeOffsetMinutes - sleepMinutes),
+      wakeAt: createTimestamp(date, '07:00', wakeOffsetMinutes),
       quality: random.nextInteger(2, 3) + (isRested ? 2 : 0),
     });
     for (const time of ['09:00', '18:15']) {

@@ -47,7 +47,7 @@ function findSmallTargets(page) {
           width >= minSize || element.dataset.testid === 'day-cell';
         return isWideEnough && height >= minSize
           ? []
-          : `${element.ariaLabel}: ${width} x ${height}`;
+          : [`${element.ariaLabel}: ${width} x ${height}`];
       });
   }, MIN_TARGET_SIZE);
 }
