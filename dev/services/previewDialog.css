@@ -12,6 +12,7 @@
   width: min(820px, 80vw);
   height: 70dvh;
   margin-top: 12px;
+  padding: min(24px, 2vw);
   border: 1px solid #d1d5db;
 }
 .system-dialog button {
