@@ -166,7 +166,7 @@ test('declining the delete question keeps the routine', async () => {
   const { stores } = await renderEditor();
   await pressButton('Delete routine');
 
-  await pressButton('Keep it');
+  await pressButton('Cancel');
 
   expect(stores.routines.getAll()).toHaveLength(1);
 });

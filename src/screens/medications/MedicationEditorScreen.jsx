@@ -48,6 +48,7 @@ const MedicationEditorScreen = ({ route }) => {
       actions: [
         {
           label: initialValues.active ? 'Pause instead' : 'Keep it paused',
+          variant: 'secondary',
           onPress: handlePause,
         },
         { label: 'Delete', variant: 'muted', onPress: handleDelete },

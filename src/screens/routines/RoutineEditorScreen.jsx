@@ -65,7 +65,6 @@ const RoutineEditorScreen = ({ route }) => {
     openSheet(ActionSheet, {
       title: 'Delete this routine?',
       message: "Its steps and history go with it. This can't be undone.",
-      cancelLabel: 'Keep it',
       actions: [
         { label: 'Delete', variant: 'muted', onPress: handleDeleteConfirm },
       ],

@@ -26,7 +26,7 @@ const HabitOptionsCard = ({ habit, onEdit }) => {
   const handleDelete = () =>
     openSheet(ActionSheet, {
       title: 'Delete this habit?',
-      message: "Its whole history goes with it, and this can't be undone.",
+      message: "Its whole history goes with it. This can't be undone.",
       actions: [
         !habit.archived && {
           label: 'Archive instead',

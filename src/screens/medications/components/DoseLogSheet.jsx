@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { clearDoseLog, correctDoseLog } from '../../../actions/doseActions';
 import Button from '../../../components/common/Button';
+import DeleteButton from '../../../components/common/DeleteButton';
 import SegmentedControl from '../../../components/common/SegmentedControl';
 import SheetPanel from '../../../components/common/SheetPanel';
 import TextField from '../../../components/fields/TextField';
@@ -71,7 +72,7 @@ const DoseLogSheet = ({ log, medication, isTakenNow, onClose }) => {
       />
       <View className="mt-1 gap-2">
         <Button label="Save" onPress={handleSave} />
-        <Button variant="text" label="Clear this log" onPress={handleClear} />
+        <DeleteButton label="Clear this log" onPress={handleClear} />
       </View>
     </SheetPanel>
   );

@@ -31,12 +31,13 @@ const DeleteAllSheet = ({ onConfirm, onClose }) => {
       />
       <View className="gap-2">
         <Button
+          variant="muted"
           label="Delete everything"
           icon={faTrashCan}
           disabled={text.trim() !== CONFIRMATION_TEXT}
           onPress={handleDelete}
         />
-        <Button variant="text" label="Keep my data" onPress={onClose} />
+        <Button variant="text" label="Cancel" onPress={onClose} />
       </View>
     </SheetPanel>
   );
