@@ -1,7 +1,9 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { completeTask, deleteTask, saveTask } from '../../actions/taskActions';
 import Button from '../../components/common/Button';
 import DeleteButton from '../../components/common/DeleteButton';
+import Notice from '../../components/common/Notice';
 import ChoiceField from '../../components/fields/ChoiceField';
 import EditorLayout from '../../components/layout/EditorLayout';
 import { ENERGY_OPTIONS } from '../../constants/energyOptions';
@@ -19,6 +21,7 @@ import RecurrenceField from './components/RecurrenceField';
 import SubtasksField from './components/SubtasksField';
 import TaskReminderField from './components/TaskReminderField';
 import TaskTextFields from './components/TaskTextFields';
+import { formatDoneStatus } from './taskText';
 
 function createTaskValues() {
   return {
@@ -51,6 +54,7 @@ const TaskEditorScreen = ({ route }) => {
   const { values, initialValues, updateValues, getFieldProps } = form;
   const isExisting = values.id === taskId;
   const isOpen = values.status === 'open';
+  const isDone = values.status === 'done';
 
   const saveChanges = () => !form.hasUnsavedChanges || form.submitForm();
 
@@ -87,6 +91,11 @@ const TaskEditorScreen = ({ route }) => {
           onPress={handleComplete}
         />
       )}
+      {isDone && (
+        <Notice icon={faCircleCheck} tone="accent">
+          {formatDoneStatus(values, today, dayStartHour)}
+        </Notice>
+      )}
       <ChoiceField
         label="Energy it takes"
         options={ENERGY_OPTIONS}
@@ -100,7 +109,7 @@ const TaskEditorScreen = ({ route }) => {
         }
       />
       <SubtasksField {...getFieldProps('subtasks')} />
-      {values.status !== 'done' && (
+      {!isDone && (
         <>
           <TaskReminderField
             dueDate={values.dueDate}

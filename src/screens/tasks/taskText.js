@@ -3,6 +3,7 @@ import {
   findDayPreset,
   formatInstantTime,
   formatRelativeDate,
+  formatRelativeDateInSentence,
   formatWeekdays,
 } from '../../utils/dateFormat';
 import { getLogicalDate } from '../../utils/dateKeys';
@@ -64,4 +65,13 @@ export function formatSuggestionDetails(task, today) {
     formatStepProgress(task),
   );
   return nextStep ? `${details}\nNext: ${nextStep.text}` : details;
+}
+
+/** Returns "Done yesterday", or "Done" when `doneAt` is null. */
+export function formatDoneStatus({ doneAt }, today, dayStartHour) {
+  if (!doneAt) {
+    return 'Done';
+  }
+  const doneDate = getLogicalDate(doneAt, dayStartHour);
+  return `Done ${formatRelativeDateInSentence(doneDate, today)}`;
 }
