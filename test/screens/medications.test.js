@@ -178,7 +178,7 @@ describe('"Last taken"', () => {
     await openMedications({ dosage: '20 mg' }, [{ dosage: '10 mg' }]);
 
     expect(
-      screen.getByText('Last taken at 8:05 AM · 10 mg · Current dosage 20 mg'),
+      screen.getByText('Last taken at 8:05 AM · 10 mg\nCurrent dosage: 20 mg'),
     ).toBeOnTheScreen();
   });
 

@@ -21,7 +21,7 @@ const Chip = ({
       className="max-w-full py-1"
     >
       <View
-        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-accent bg-accent-tint' : 'border-outline bg-surface'}`}
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${isSelected ? 'border-accent bg-accent-tint' : 'border-outline bg-surface'}`}
       >
         {icon && <Icon icon={icon} color={color} size={15} />}
         <AppText variant="label" color={color} className="shrink">

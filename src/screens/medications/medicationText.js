@@ -2,6 +2,7 @@ import {
   DELETED_MEDICATION_NAME,
   LAST_TAKEN_DAY_COUNT,
 } from '../../constants/medications';
+import { NO_BREAK_SPACE } from '../../constants/messages';
 import { isTaken } from '../../domain/doseSlots';
 import {
   formatInstantTime,
@@ -62,11 +63,13 @@ export function formatMedicationDetails(
     );
   }
   const takenDosage = lastTakenLog.dosage || dosage;
-  return joinDetails(
+  const details = joinDetails(
     formatLastTaken(lastTakenLog.takenAt, calendarDate, locale),
     takenDosage,
-    dosage && dosage !== takenDosage && `Current dosage ${dosage}`,
   );
+  return dosage && dosage !== takenDosage
+    ? `${details}\nCurrent dosage: ${dosage}`
+    : details;
 }
 
 /** Returns "Skipped" or "Taken at 8:04 AM", with the day when it is not the date of `log`. */
@@ -99,6 +102,6 @@ export function formatSupply({ remainingAmount, runOutDate }, calendarDate) {
     runOutDate === calendarDate
       ? 'Runs out today'
       : runOutDate &&
-        `Runs out around ${formatShortDate(runOutDate, calendarDate)}`;
+        `Runs out around ${formatShortDate(runOutDate, calendarDate).replace(' ', NO_BREAK_SPACE)}`;
   return joinDetails(`${remainingAmount} left`, estimateText);
 }

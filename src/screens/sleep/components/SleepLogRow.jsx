@@ -2,6 +2,7 @@ import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
 import { useNavigation } from '@react-navigation/native';
 import IconDisc from '../../../components/common/IconDisc';
 import ListRow from '../../../components/common/ListRow';
+import { NO_BREAK_SPACE } from '../../../constants/messages';
 import { ROUTES } from '../../../constants/routes';
 import { getSleepMinutes } from '../../../domain/sleepTimes';
 import { useCalendarDate } from '../../../hooks/useClock';
@@ -23,7 +24,7 @@ const SleepLogRow = ({ record: log }) => {
       )}
       subtitle={joinDetails(
         `${formatInstantTime(log.bedAt, locale)} to ${formatInstantTime(log.wakeAt, locale)}`,
-        `Quality ${log.quality}`,
+        `Quality${NO_BREAK_SPACE}${log.quality}`,
       )}
       leading={<IconDisc icon={faMoon} tone="indigo" />}
       onPress={() =>
