@@ -90,7 +90,7 @@ describe('the backup hint', () => {
   test('disappears after a confirmed export', async () => {
     await renderWithHistory('2027-01-01');
 
-    await pressButton('Export a backup');
+    await pressButton('Export all data');
     await pressButton('Export');
     await pressButton("Yes, it's saved");
 

@@ -7,7 +7,8 @@ import { useAction } from '../../hooks/useAction';
 import { useNowMs } from '../../hooks/useClock';
 import { useSelector } from '../../hooks/useSelector';
 
-const UNSAVED_NOTE_MESSAGE = "This note isn't saved yet. Done tries again.";
+const UNSAVED_NOTE_MESSAGE =
+  "This note isn't saved yet. Tap Done to try again.";
 
 function selectMoodEntry({ moodEntries }, entryId) {
   return moodEntries.findLoadedById(entryId);

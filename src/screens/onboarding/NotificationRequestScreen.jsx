@@ -41,7 +41,7 @@ const NotificationRequestScreen = () => {
     <MessageLayout
       artwork={artwork}
       title="Gentle reminders"
-      message="Amble can tell you when a timer ends, and remind you of only what you ask for."
+      message="A nudge when a timer ends, and only the reminders you ask for."
     >
       <Button label="Turn on reminders" onPress={handleAccept} />
       <Button variant="text" label="Not now" onPress={completeOnboarding} />

@@ -22,7 +22,7 @@ const SleepEditorScreen = ({ route }) => {
     getInitialValues: stores =>
       selectInitialValues(stores, route.params?.entryId),
     action: saveSleepLog,
-    successMessage: 'Sleep saved',
+    successMessage: 'Night saved',
   });
   const logId = form.values.id;
 

@@ -20,7 +20,7 @@ const UpcomingReminders = ({ isPermitted }) => {
         <EmptyState
           icon={faBell}
           title="Nothing coming up"
-          message="Turn on Reminder in any task, habit, routine or medication, and it will show here."
+          message="Reminders for your tasks, habits, routines and doses appear here."
         />
       )
     );

@@ -16,7 +16,7 @@ const NightForm = ({ initialValues, onSaved }) => {
     schema: sleepFormSchema,
     getInitialValues: () => initialValues,
     action: saveSleepLog,
-    successMessage: 'Sleep saved',
+    successMessage: 'Night saved',
   });
   const savedLog = useSelector(selectSleepLog, initialValues.date);
 

@@ -17,7 +17,7 @@ const TaskListEmptyState = ({
         icon={icon}
         tone={tone}
         title={`No ${energy}-energy tasks here`}
-        message="Tasks with another tag, or none, are out of view."
+        message="The energy filter hides any others."
         action={{
           label: 'Show any energy',
           variant: 'secondary',

@@ -44,7 +44,7 @@ const BackupHint = () => {
       title="Keep a spare copy?"
       message="What you've saved lately is only on this phone. One file keeps it safe if the phone goes missing."
       action={{
-        label: 'Export a backup',
+        label: 'Export all data',
         onPress: () => openSheet(ExportSheet),
       }}
       dismissAction={{
