@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { advanceTime, renderApp, restartApp } from '../support/app';
 import { enterText, pressButton, pressRadio } from '../support/interactions';
 
@@ -123,4 +124,14 @@ test('a failed write keeps the sheet open with its text', async () => {
   expect(screen.getByLabelText('Your thought')).toHaveDisplayValue(
     'call dentist',
   );
+});
+
+test('an invalid field takes the focus', async () => {
+  await renderApp();
+  await pressButton('Quick Capture');
+  TextInput.prototype.focus.mockClear();
+
+  await pressButton('Save');
+
+  expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import AppTextInput from './AppTextInput';
 import Field from './Field';
 
@@ -12,8 +12,16 @@ const TextField = ({
   onBlur,
   ...inputProps
 }) => {
+  const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-accent' : 'border-outline';
+
+  // Focus scrolls an invalid field into view.
+  useEffect(() => {
+    if (error) {
+      inputRef.current.focus();
+    }
+  }, [error]);
 
   const handleBlur = () => {
     setIsFocused(false);
@@ -23,6 +31,7 @@ const TextField = ({
   return (
     <Field label={label} hint={hint} error={error}>
       <AppTextInput
+        ref={inputRef}
         label={accessibleName}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}

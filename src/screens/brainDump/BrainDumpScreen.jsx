@@ -53,7 +53,19 @@ const BrainDumpScreen = () => {
         RowComponent={ThoughtCard}
         hasSeparateCards
         onEndReached={page.loadMore}
-        emptyState={<EmptyState tone="indigo" {...EMPTY_STATES[segment]} />}
+        emptyState={
+          <EmptyState
+            tone="indigo"
+            action={
+              segment === 'sorted' && {
+                label: 'Show the inbox',
+                variant: 'secondary',
+                onPress: () => setSegment('inbox'),
+              }
+            }
+            {...EMPTY_STATES[segment]}
+          />
+        }
       />
     </DetailLayout>
   );

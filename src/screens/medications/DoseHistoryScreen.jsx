@@ -6,7 +6,7 @@ import { usePagedSelector } from '../../hooks/usePagedSelector';
 import { selectDoseHistoryPage } from '../../selectors/doseHistorySelectors';
 import DoseHistoryRow from './components/DoseHistoryRow';
 
-const DoseHistoryScreen = () => {
+const DoseHistoryScreen = ({ navigation }) => {
   const page = usePagedSelector(selectDoseHistoryPage);
   return (
     <DetailLayout title="Dose history">
@@ -20,6 +20,11 @@ const DoseHistoryScreen = () => {
             tone="teal"
             title="No doses logged yet"
             message="Each dose you log is kept here, with its time and dosage."
+            action={{
+              label: 'Back to Meds',
+              variant: 'secondary',
+              onPress: () => navigation.goBack(),
+            }}
           />
         }
       />

@@ -22,7 +22,7 @@ const WelcomeScreen = ({ navigation }) => {
               Amble
             </AppText>
           </View>
-          <AppText variant="title">Your day, at your{'\n'}own pace.</AppText>
+          <AppText variant="title">Your day, at your own&nbsp;pace.</AppText>
           <AppText color="foregroundMuted">
             A calm place for focus, habits, mood and meds. No account.
             Everything stays on this phone.

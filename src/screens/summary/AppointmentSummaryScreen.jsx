@@ -11,8 +11,10 @@ import SegmentedControl from '../../components/common/SegmentedControl';
 import DetailLayout from '../../components/layout/DetailLayout';
 import PageScrollView from '../../components/layout/PageScrollView';
 import { DISCLAIMER } from '../../constants/messages';
+import { TABS } from '../../constants/routes';
 import { SUMMARY_TEXT } from '../../constants/summaryText';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { useSelector } from '../../hooks/useSelector';
 import { selectAppointmentSummary } from '../../selectors/summarySelectors';
 import MedicationSummaryCard from './components/MedicationSummaryCard';
@@ -24,6 +26,7 @@ const PERIOD_OPTIONS = [
 ];
 
 const AppointmentSummaryScreen = () => {
+  const openTab = useOpenTab();
   const runtime = useRuntime();
   const [dayCount, setDayCount] = useState(PERIOD_OPTIONS[0].value);
   const [isSharing, setIsSharing] = useState(false);
@@ -68,6 +71,11 @@ const AppointmentSummaryScreen = () => {
             tone="teal"
             title="Nothing to sum up yet"
             message="Doses, mood, sleep and focus that you log appear here, ready for an appointment."
+            action={{
+              label: 'Log something',
+              variant: 'secondary',
+              onPress: () => openTab(TABS.track),
+            }}
           />
         )}
         {medicationSummaries.length > 0 && (
