@@ -1,5 +1,5 @@
 import {
-  formatInstantTime,
+  formatDayAndTime,
   formatRelativeDate,
   formatTimeAgo,
 } from '../utils/dateFormat';
@@ -23,6 +23,10 @@ export function selectDayAndTimeText(
   timestamp,
   date = selectLogicalDate(stores, timestamp),
 ) {
-  const dayText = formatRelativeDate(date, stores.clock.getValue('today'));
-  return `${dayText}, ${formatInstantTime(timestamp, selectLocale(stores))}`;
+  return formatDayAndTime(
+    timestamp,
+    date,
+    stores.clock.getValue('today'),
+    selectLocale(stores),
+  );
 }

@@ -81,6 +81,11 @@ export function formatInstantTime(instant, locale) {
   return formatTime(getLocalTime(instant), locale);
 }
 
+/** Returns "Yesterday, 6:30 PM" for an `instant` that belongs to `date`. */
+export function formatDayAndTime(instant, date, today, locale) {
+  return `${formatRelativeDate(date, today)}, ${formatInstantTime(instant, locale)}`;
+}
+
 /** Returns "45 min", "8 h" or "6 h 56 min". */
 export function formatDuration(minutes) {
   const roundedMinutes = Math.round(minutes);

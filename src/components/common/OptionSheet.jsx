@@ -1,27 +1,18 @@
-import { View } from 'react-native';
-import CheckMark from './CheckMark';
-import ListRow from './ListRow';
+import OptionList from './OptionList';
 import SheetPanel from './SheetPanel';
 
-/** Chooses one of `options`: `{ value, label, description }`, with `description` optional. */
+/** Chooses one of `options`, which `OptionList` describes. */
 const OptionSheet = ({ title, message, options, value, onChange, onClose }) => (
   <SheetPanel title={title} message={message} onClose={onClose}>
-    <View role="radiogroup" aria-label={title} className="-mx-3">
-      {options.map(option => (
-        <ListRow
-          key={option.value}
-          role="radio"
-          aria-checked={option.value === value}
-          title={option.label}
-          subtitle={option.description}
-          trailing={<CheckMark isChecked={option.value === value} />}
-          onPress={() => {
-            onClose();
-            onChange(option.value);
-          }}
-        />
-      ))}
-    </View>
+    <OptionList
+      label={title}
+      options={options}
+      value={value}
+      onChange={newValue => {
+        onClose();
+        onChange(newValue);
+      }}
+    />
   </SheetPanel>
 );
 

@@ -1,10 +1,9 @@
-import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import BottomBar from '../../components/layout/BottomBar';
 import Page from '../../components/layout/Page';
 import { getSessionPhase } from '../../domain/focusSession';
 import { useBottomBarLayout } from '../../hooks/useBottomBarLayout';
-import { useCloseRoute } from '../../hooks/useCloseRoute';
+import { useCloseRouteIfMissing } from '../../hooks/useCloseRouteIfMissing';
 import { useSelector } from '../../hooks/useSelector';
 import { selectActiveSession } from '../../selectors/focusSelectors';
 import OfferPanel from './components/OfferPanel';
@@ -19,16 +18,11 @@ const PHASE_PANELS = {
 
 /** Shows the phase of the active session, and closes when there is none. */
 const TimerScreen = () => {
-  const closeRoute = useCloseRoute();
   const { contentInset } = useBottomBarLayout();
   const session = useSelector(selectActiveSession);
   const Panel = session && PHASE_PANELS[getSessionPhase(session)];
 
-  useEffect(() => {
-    if (!session) {
-      closeRoute();
-    }
-  }, [session, closeRoute]);
+  useCloseRouteIfMissing(session);
 
   return (
     <Page>

@@ -1,9 +1,8 @@
-import { useEffect } from 'react';
 import DetailLayout from '../../components/layout/DetailLayout';
 import Page from '../../components/layout/Page';
 import PageScrollView from '../../components/layout/PageScrollView';
 import { ROUTES } from '../../constants/routes';
-import { useCloseRoute } from '../../hooks/useCloseRoute';
+import { useCloseRouteIfMissing } from '../../hooks/useCloseRouteIfMissing';
 import { useSelector } from '../../hooks/useSelector';
 import { selectHabit } from '../../selectors/habitSelectors';
 import HabitOptionsCard from './components/HabitOptionsCard';
@@ -12,13 +11,8 @@ import HabitOverview from './components/HabitOverview';
 const HabitDetailScreen = ({ navigation, route }) => {
   const { habitId } = route.params;
   const habit = useSelector(selectHabit, habitId);
-  const closeRoute = useCloseRoute();
 
-  useEffect(() => {
-    if (!habit) {
-      closeRoute();
-    }
-  }, [habit, closeRoute]);
+  useCloseRouteIfMissing(habit);
 
   const handleEdit = () => navigation.navigate(ROUTES.habitEditor, { habitId });
 

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import CompletionMessage from '../../components/common/CompletionMessage';
 import EmptyState from '../../components/common/EmptyState';
 import RowGroup from '../../components/common/RowGroup';
@@ -7,7 +6,7 @@ import Page from '../../components/layout/Page';
 import PageScrollView from '../../components/layout/PageScrollView';
 import { ROUTES, TABS } from '../../constants/routes';
 import { ROUTINE_KIND_DETAILS } from '../../constants/routineKinds';
-import { useCloseRoute } from '../../hooks/useCloseRoute';
+import { useCloseRouteIfMissing } from '../../hooks/useCloseRouteIfMissing';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useRoutineRunDate } from '../../hooks/useRoutineRunDate';
 import { useSelector } from '../../hooks/useSelector';
@@ -23,17 +22,12 @@ import RunStepRow from './components/RunStepRow';
 const RoutineRunScreen = ({ navigation, route }) => {
   const { routineId } = route.params;
   const openTab = useOpenTab();
-  const closeRoute = useCloseRoute();
   const { date, isToday, showToday } = useRoutineRunDate(routineId);
   const routine = useSelector(selectRoutine, routineId);
   const steps = useSelector(selectRoutineSteps, routineId);
   const progress = useSelector(selectRoutineProgress, routineId, date);
 
-  useEffect(() => {
-    if (!routine) {
-      closeRoute();
-    }
-  }, [routine, closeRoute]);
+  useCloseRouteIfMissing(routine);
 
   const handleEdit = () =>
     navigation.navigate(ROUTES.routineEditor, { routineId, runDate: date });

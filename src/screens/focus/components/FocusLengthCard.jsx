@@ -3,7 +3,7 @@ import AppText from '../../../components/common/AppText';
 import Card from '../../../components/common/Card';
 import Chip from '../../../components/common/Chip';
 import Stepper from '../../../components/fields/Stepper';
-import { FOCUS_MINUTES } from '../../../constants/limits';
+import { FOCUS_STEPPER_PROPS } from '../../../constants/timerSteppers';
 
 const PRESET_MINUTES = [5, 15, 25, 45, 60];
 
@@ -12,11 +12,7 @@ const FocusLengthCard = ({ value, onChange }) => (
     <AppText color="foregroundMuted">Focus length</AppText>
     <Stepper
       size="large"
-      label="Focus length"
-      unit="min"
-      min={FOCUS_MINUTES.min}
-      max={FOCUS_MINUTES.max}
-      step={5}
+      {...FOCUS_STEPPER_PROPS}
       value={value}
       onChange={onChange}
     />

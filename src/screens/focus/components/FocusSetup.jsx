@@ -9,7 +9,7 @@ import IconDisc from '../../../components/common/IconDisc';
 import ListRow from '../../../components/common/ListRow';
 import RowGroup from '../../../components/common/RowGroup';
 import Stepper from '../../../components/fields/Stepper';
-import { BREAK_MINUTES } from '../../../constants/limits';
+import { BREAK_STEPPER_PROPS } from '../../../constants/timerSteppers';
 import { useSelector } from '../../../hooks/useSelector';
 import { useSheet } from '../../../hooks/useSheet';
 import { useStartFocus } from '../../../hooks/useStartFocus';
@@ -40,10 +40,7 @@ const FocusSetup = ({ initialFocusMin, initialBreakMin }) => {
           leading={<IconDisc icon={faMugHot} tone="amber" />}
           trailingControl={
             <Stepper
-              label="Break length"
-              unit="min"
-              min={BREAK_MINUTES.min}
-              max={BREAK_MINUTES.max}
+              {...BREAK_STEPPER_PROPS}
               value={breakMin}
               onChange={setBreakMin}
             />

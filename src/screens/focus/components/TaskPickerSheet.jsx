@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import Caption from '../../../components/common/Caption';
-import CheckMark from '../../../components/common/CheckMark';
-import ListRow from '../../../components/common/ListRow';
+import OptionList from '../../../components/common/OptionList';
 import SheetPanel from '../../../components/common/SheetPanel';
 import TextField from '../../../components/fields/TextField';
 import { useToday } from '../../../hooks/useClock';
@@ -32,21 +30,19 @@ const TaskPickerSheet = ({ value, onChange, onClose }) => {
   const openCount = useSelector(selectOpenTasks).length;
   const tasks = useSelector(selectLinkableTasks, query);
   const footerText = getFooterText(openCount, tasks.length);
+  const options = [
+    { value: null, label: 'No task' },
+    ...tasks.slice(0, MAX_ROW_COUNT).map(task => ({
+      value: task.id,
+      label: task.title,
+      description: formatSuggestionDetails(task, today),
+    })),
+  ];
 
-  const renderOption = (taskId, title, subtitle) => (
-    <ListRow
-      key={taskId}
-      role="radio"
-      aria-checked={taskId === value}
-      title={title}
-      subtitle={subtitle}
-      trailing={<CheckMark isChecked={taskId === value} />}
-      onPress={() => {
-        onClose();
-        onChange(taskId);
-      }}
-    />
-  );
+  const handleChange = taskId => {
+    onClose();
+    onChange(taskId);
+  };
 
   return (
     <SheetPanel title="Link a task" onClose={onClose}>
@@ -60,18 +56,12 @@ const TaskPickerSheet = ({ value, onChange, onClose }) => {
           onChange={setQuery}
         />
       )}
-      <View role="radiogroup" aria-label="Linked task" className="-mx-3">
-        {renderOption(null, 'No task')}
-        {tasks
-          .slice(0, MAX_ROW_COUNT)
-          .map(task =>
-            renderOption(
-              task.id,
-              task.title,
-              formatSuggestionDetails(task, today),
-            ),
-          )}
-      </View>
+      <OptionList
+        label="Linked task"
+        options={options}
+        value={value}
+        onChange={handleChange}
+      />
       {footerText && <Caption className="px-1">{footerText}</Caption>}
     </SheetPanel>
   );

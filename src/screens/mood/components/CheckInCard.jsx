@@ -9,8 +9,8 @@ import { MOOD_LABELS } from '../../../constants/moodScores';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useToday } from '../../../hooks/useClock';
 import { useLocale } from '../../../hooks/useLocale';
+import { formatDayAndTime } from '../../../utils/dateFormat';
 import { joinDetails } from '../../../utils/textFormat';
-import { formatCheckInTime } from '../moodText';
 import { useOpenCheckIn } from '../useOpenCheckIn';
 import EmotionsField from './EmotionsField';
 
@@ -41,7 +41,7 @@ const CheckInCard = () => {
                 ? SAVED_MESSAGE
                 : joinDetails(
                     MOOD_LABELS[entry.score],
-                    formatCheckInTime(entry, today, locale),
+                    formatDayAndTime(entry.at, entry.date, today, locale),
                   )}
             </Caption>
             <Button

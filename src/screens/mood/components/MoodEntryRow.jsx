@@ -5,13 +5,13 @@ import { MOOD_LABELS } from '../../../constants/moodScores';
 import { ROUTES } from '../../../constants/routes';
 import { useToday } from '../../../hooks/useClock';
 import { useLocale } from '../../../hooks/useLocale';
+import { formatDayAndTime } from '../../../utils/dateFormat';
 import { getExcerpt, joinDetails } from '../../../utils/textFormat';
-import { formatCheckInTime } from '../moodText';
 
 const MoodEntryRow = ({ record: entry }) => {
   const navigation = useNavigation();
   const details = joinDetails(
-    formatCheckInTime(entry, useToday(), useLocale()),
+    formatDayAndTime(entry.at, entry.date, useToday(), useLocale()),
     entry.emotions.join(', '),
   );
 

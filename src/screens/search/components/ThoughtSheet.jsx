@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import SheetPanel from '../../../components/common/SheetPanel';
+import { useCloseRouteIfMissing } from '../../../hooks/useCloseRouteIfMissing';
 import { useSelector } from '../../../hooks/useSelector';
 import { selectThought } from '../../../selectors/brainDumpSelectors';
 import ThoughtCard from '../../brainDump/components/ThoughtCard';
@@ -8,11 +8,7 @@ import ThoughtCard from '../../brainDump/components/ThoughtCard';
 const ThoughtSheet = ({ itemId, onClose }) => {
   const item = useSelector(selectThought, itemId);
 
-  useEffect(() => {
-    if (!item) {
-      onClose();
-    }
-  }, [item, onClose]);
+  useCloseRouteIfMissing(item);
 
   return (
     <SheetPanel title="Thought" onClose={onClose}>

@@ -6,7 +6,10 @@ import Button from '../../../components/common/Button';
 import Divider from '../../../components/common/Divider';
 import SheetPanel from '../../../components/common/SheetPanel';
 import Stepper from '../../../components/fields/Stepper';
-import { BREAK_MINUTES, FOCUS_MINUTES } from '../../../constants/limits';
+import {
+  BREAK_STEPPER_PROPS,
+  FOCUS_STEPPER_PROPS,
+} from '../../../constants/timerSteppers';
 import { useAction } from '../../../hooks/useAction';
 import { useSetting } from '../../../hooks/useSetting';
 import SettingsRow from './SettingsRow';
@@ -28,11 +31,7 @@ const TimerLengthsSheet = ({ onClose }) => {
           title="Focus"
           trailingControl={
             <Stepper
-              label="Focus length"
-              unit="min"
-              step={5}
-              min={FOCUS_MINUTES.min}
-              max={FOCUS_MINUTES.max}
+              {...FOCUS_STEPPER_PROPS}
               value={focusMin}
               onChange={value => saveSettings({ focusMin: value })}
             />
@@ -44,10 +43,7 @@ const TimerLengthsSheet = ({ onClose }) => {
           title="Break"
           trailingControl={
             <Stepper
-              label="Break length"
-              unit="min"
-              min={BREAK_MINUTES.min}
-              max={BREAK_MINUTES.max}
+              {...BREAK_STEPPER_PROPS}
               value={breakMin}
               onChange={value => saveSettings({ breakMin: value })}
             />
